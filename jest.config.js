@@ -1,0 +1,54 @@
+const ES_MODULE_PACKAGES = [
+  '@noble',
+  '@react-native(-[^/]+)?',
+  '@react-navigation',
+  '@scure',
+  'cborg',
+  'd3-[^/]+',
+  'micro-packed',
+  'react-native(-[^/]+)?',
+  'standard-navigation',
+];
+const transformIgnorePatterns = [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`];
+
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.[jt]s$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [
+          ['@babel/preset-env', { targets: { node: 'current' } }],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns,
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'core',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/test/vectors/'],
+    },
+    {
+      ...nodeProject,
+      displayName: 'vectors',
+      testMatch: ['<rootDir>/test/vectors/**/*.test.ts'],
+    },
+    {
+      displayName: 'ui',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/test/**/*.test.tsx'],
+      setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setupUiTests.ts'],
+      transformIgnorePatterns,
+    },
+  ],
+};
