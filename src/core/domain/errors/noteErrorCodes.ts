@@ -1,0 +1,1 @@
+export type NoteErrorCode = 'note_too_long';

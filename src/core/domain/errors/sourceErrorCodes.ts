@@ -1,0 +1,18 @@
+export type SourceErrorCode =
+  | 'source_missing'
+  | 'proxy_unreachable'
+  | 'tunnel_failed'
+  | 'server_unreachable'
+  | 'tls_failed'
+  | 'certificate_untrusted'
+  | 'certificate_changed'
+  | 'connection_closed'
+  | 'request_timeout'
+  | 'server_busy'
+  | 'server_error'
+  | 'response_malformed'
+  | 'response_too_large'
+  | 'history_too_large'
+  | 'subscription_refused'
+  | 'transaction_not_found'
+  | 'cancelled';
