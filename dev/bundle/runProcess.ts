@@ -1,0 +1,16 @@
+import { execFile } from 'node:child_process';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+export const PROJECT_ROOT = path.resolve(__dirname, '../..');
+
+const MAX_OUTPUT_BYTES = 256 * 1024 * 1024;
+
+/** Returns the standard output. Rejects with the standard error when the exit code is not 0. */
+export async function runProcess(executable: string, args: readonly string[]): Promise<string> {
+  const { stdout } = await promisify(execFile)(executable, args, {
+    cwd: PROJECT_ROOT,
+    maxBuffer: MAX_OUTPUT_BYTES,
+  });
+  return stdout;
+}
