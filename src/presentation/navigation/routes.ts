@@ -12,6 +12,8 @@ export type RootStackParamList = {
   WalletInfo: { walletId: string };
   ScriptTypeCheck: { walletId: string };
   TransactionDetail: { walletId: string; txid: string };
+  /** Every input or every output of a transaction. */
+  TransactionIo: { walletId: string; txid: string; side: 'in' | 'out' };
   AddressDetail: { walletId: string; address: string };
   UtxoDetail: { walletId: string; txid: string; vout: number };
   PrivacyReview: undefined;
