@@ -1,0 +1,4 @@
+export interface PageRequest {
+  readonly offset: number;
+  readonly limit: number;
+}

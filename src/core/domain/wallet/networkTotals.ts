@@ -1,0 +1,39 @@
+import type { Network } from '../descriptor/types';
+import type { Balance, Wallet } from './types';
+
+export interface NetworkTotal extends Balance {
+  readonly network: Network;
+  readonly walletIds: readonly string[];
+}
+
+export interface NetworkTotals {
+  /** Mainnet, unless every wallet is on testnet. */
+  readonly primary: NetworkTotal;
+  /** The testnet total when there are wallets on both networks. */
+  readonly secondary: NetworkTotal | null;
+}
+
+/** Test coins have no value, so the two networks are never added together. */
+export function computeNetworkTotals(wallets: readonly Wallet[]): NetworkTotals {
+  const mainnet = sumBalances(wallets, 'mainnet');
+  const testnet = sumBalances(wallets, 'testnet');
+  if (testnet.walletIds.length === 0) {
+    return { primary: mainnet, secondary: null };
+  }
+  return mainnet.walletIds.length === 0
+    ? { primary: testnet, secondary: null }
+    : { primary: mainnet, secondary: testnet };
+}
+
+function sumBalances(allWallets: readonly Wallet[], network: Network): NetworkTotal {
+  const wallets = allWallets.filter(wallet => wallet.network === network);
+  const sumField = (field: keyof Balance): number =>
+    wallets.reduce((total, wallet) => total + wallet[field], 0);
+  return {
+    network,
+    walletIds: wallets.map(wallet => wallet.id),
+    confirmedSats: sumField('confirmedSats'),
+    pendingSats: sumField('pendingSats'),
+    pendingChangeSats: sumField('pendingChangeSats'),
+  };
+}

@@ -1,0 +1,98 @@
+import type {
+  ActivityFilter,
+  ActivityQueries,
+  TransactionListItem,
+} from '../../application/ports/activityQueries';
+import type { PageRequest } from '../../application/ports/page';
+import type { SqlValue } from '../../application/ports/storage';
+import {
+  computeBalanceHistory,
+  type BalanceHistoryEntry,
+  type BlockNet,
+} from '../../domain/charts/balanceHistory';
+import type { Database } from './Database';
+import {
+  SELECT_TRANSACTION_ITEMS,
+  toTransactionListItem,
+  type TransactionItemRow,
+} from './transactionItemSql';
+
+/** The `sort_height` of a mempool transaction. */
+const MEMPOOL_SORT_HEIGHT = 2147483647;
+
+/** Each condition reads only columns of the index `transactions_by_height`. */
+const FILTER_CONDITIONS: Readonly<Record<ActivityFilter, string>> = {
+  all: 'TRUE',
+  received: 't.net_sats > 0',
+  outgoing: 't.net_sats < 0',
+  pending: `t.sort_height = ${MEMPOOL_SORT_HEIGHT}`,
+};
+
+const NEWEST_FIRST = 'ORDER BY t.sort_height DESC, t.first_seen_at DESC, t.txid DESC';
+
+export class SqlActivityQueries implements ActivityQueries {
+  constructor(private readonly database: Database) {}
+
+  listTransactions(
+    walletId: string,
+    filter: ActivityFilter,
+    page: PageRequest,
+  ): Promise<TransactionListItem[]> {
+    return this.listPage(walletId, FILTER_CONDITIONS[filter], [], page);
+  }
+
+  listAddressTransactions(
+    walletId: string,
+    address: string,
+    page: PageRequest,
+  ): Promise<TransactionListItem[]> {
+    const condition = `t.txid IN (SELECT txid FROM transaction_io
+      INDEXED BY transaction_io_by_address WHERE wallet_id = ? AND own_address = ?)`;
+    return this.listPage(walletId, condition, [walletId, address], page);
+  }
+
+  async listRecentTransactions(limit: number): Promise<TransactionListItem[]> {
+    const wallets = await this.database.query<{ id: string }>('SELECT id FROM wallets');
+    const pages = await Promise.all(
+      wallets.map(({ id }) => this.listTransactions(id, 'all', { offset: 0, limit })),
+    );
+    // Heights of different networks are not comparable, so times order the merged list.
+    return pages
+      .flat()
+      .sort(
+        (a, b) =>
+          Number(b.blockHeight === null) - Number(a.blockHeight === null) || b.time - a.time,
+      )
+      .slice(0, limit);
+  }
+
+  async getBalanceHistory(walletId: string): Promise<BalanceHistoryEntry[]> {
+    const blockNets = await this.database.query<BlockNet>(
+      `SELECT t.sort_height AS blockHeight, b.time AS blockTime, SUM(t.net_sats) AS netSats
+      FROM transactions t
+      CROSS JOIN blocks b ON b.wallet_id = t.wallet_id AND b.height = t.sort_height
+      WHERE t.wallet_id = ?
+      GROUP BY t.sort_height ORDER BY t.sort_height`,
+      [walletId],
+    );
+    return computeBalanceHistory(blockNets);
+  }
+
+  /** Selects the page's keys first, so that the joins run only for the rows that are returned. */
+  private async listPage(
+    walletId: string,
+    condition: string,
+    conditionParameters: readonly SqlValue[],
+    { limit, offset }: PageRequest,
+  ): Promise<TransactionListItem[]> {
+    const rows = await this.database.query<TransactionItemRow>(
+      `${SELECT_TRANSACTION_ITEMS}
+      WHERE (t.wallet_id, t.txid) IN (
+        SELECT t.wallet_id, t.txid FROM transactions t
+        WHERE t.wallet_id = ? AND ${condition} ${NEWEST_FIRST} LIMIT ? OFFSET ?)
+      ${NEWEST_FIRST}`,
+      [walletId, ...conditionParameters, limit, offset],
+    );
+    return rows.map(toTransactionListItem);
+  }
+}

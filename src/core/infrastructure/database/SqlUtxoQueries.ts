@@ -1,0 +1,88 @@
+import type { PageRequest } from '../../application/ports/page';
+import type {
+  UtxoDetail,
+  UtxoFilter,
+  UtxoListItem,
+  UtxoOrder,
+  UtxoQueries,
+  UtxoSelection,
+} from '../../application/ports/utxoQueries';
+import type { UtxoTotals } from '../../domain/charts/utxoMap';
+import { DUST_THRESHOLD_SATS } from '../../domain/privacy/walletFindings';
+import type { Outpoint } from '../../domain/transaction/types';
+import { IS_REUSED_ADDRESS } from './addressItemSql';
+import type { Database } from './Database';
+import {
+  SELECT_UTXO_ITEMS,
+  toUtxoListItem,
+  UTXO_ITEM_COLUMNS,
+  UTXO_ITEM_JOINS,
+  type UtxoItemRow,
+} from './utxoItemSql';
+
+/** Conditions on `u` (utxos). `?1` is the wallet's id, so each subquery runs once. */
+const FILTER_CONDITIONS: Readonly<Record<UtxoFilter, string>> = {
+  all: 'TRUE',
+  reused: `u.address IN
+    (SELECT a.address FROM addresses a WHERE a.wallet_id = ?1 AND ${IS_REUSED_ADDRESS})`,
+  dust: `u.value_sats < ${DUST_THRESHOLD_SATS}`,
+  noted: `u.txid || ':' || u.vout IN
+    (SELECT ref_id FROM notes WHERE wallet_id = ?1 AND ref_type = 'utxo')`,
+};
+
+const ORDER_TERMS: Readonly<Record<UtxoOrder, string>> = {
+  largest: 'u.value_sats DESC, u.txid DESC, u.vout DESC',
+  smallest: 'u.value_sats, u.txid, u.vout',
+  newest: 'u.sort_height DESC, u.txid DESC, u.vout DESC',
+  oldest: 'u.sort_height, u.txid, u.vout',
+};
+
+const EMPTY_TOTALS: UtxoTotals = { utxoCount: 0, valueSats: 0, reusedCount: 0, dustCount: 0 };
+
+export class SqlUtxoQueries implements UtxoQueries {
+  constructor(private readonly database: Database) {}
+
+  async listUtxos(
+    walletId: string,
+    { filter, order }: UtxoSelection,
+    { limit, offset }: PageRequest,
+  ): Promise<UtxoListItem[]> {
+    // The page's keys are selected first, so that the joins run only for the returned rows.
+    const rows = await this.database.query<UtxoItemRow>(
+      `${SELECT_UTXO_ITEMS}
+      WHERE (u.wallet_id, u.txid, u.vout) IN (
+        SELECT u.wallet_id, u.txid, u.vout FROM utxos u
+        WHERE u.wallet_id = ?1 AND ${FILTER_CONDITIONS[filter]}
+        ORDER BY ${ORDER_TERMS[order]} LIMIT ?2 OFFSET ?3)
+      ORDER BY ${ORDER_TERMS[order]}`,
+      [walletId, limit, offset],
+    );
+    return rows.map(toUtxoListItem);
+  }
+
+  async getUtxoTotals(walletId: string, filter: UtxoFilter): Promise<UtxoTotals> {
+    const [totals] = await this.database.query<UtxoTotals>(
+      `SELECT COUNT(*) AS utxoCount, COALESCE(SUM(u.value_sats), 0) AS valueSats,
+        COUNT(*) FILTER (WHERE ${FILTER_CONDITIONS.reused}) AS reusedCount,
+        COUNT(*) FILTER (WHERE ${FILTER_CONDITIONS.dust}) AS dustCount
+      FROM utxos u WHERE u.wallet_id = ?1 AND ${FILTER_CONDITIONS[filter]}`,
+      [walletId],
+    );
+    return totals ?? EMPTY_TOTALS;
+  }
+
+  async findUtxo(walletId: string, { txid, vout }: Outpoint): Promise<UtxoDetail | null> {
+    const [row] = await this.database.query<UtxoItemRow & { spenderTxid: string | null }>(
+      `SELECT ${UTXO_ITEM_COLUMNS},
+        (SELECT txid FROM transaction_io INDEXED BY transaction_io_by_outpoint
+          WHERE wallet_id = u.wallet_id AND previous_txid = u.txid AND previous_vout = u.vout
+        ) AS spenderTxid
+      FROM (
+        SELECT wallet_id, txid, n AS vout, own_address AS address, value_sats FROM transaction_io
+        WHERE wallet_id = ? AND txid = ? AND side = 'out' AND n = ?) u
+      ${UTXO_ITEM_JOINS}`,
+      [walletId, txid, vout],
+    );
+    return row ? { ...toUtxoListItem(row), spenderTxid: row.spenderTxid } : null;
+  }
+}
