@@ -103,7 +103,7 @@ export async function createServices(
     addressLookup: new AddressLookupService({ walletRepository, syncRepository, scheduler }),
     search: new SearchService({ searchQueries: new SqlSearchQueries(database) }),
     notes: new NoteService({ noteRepository, events }),
-    labelTransfer: new LabelTransferService({ noteRepository, walletRepository, events }),
+    labelTransfer: new LabelTransferService({ noteRepository, scheduler, events }),
     async close() {
       await sync.suspend();
       await database.close();

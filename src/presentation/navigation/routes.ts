@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { FindingGroupKey } from '../../core/application/ports/findingRepository';
 import type { SourceMode } from '../../core/domain/source/types';
 
 export type RootStackParamList = {
@@ -16,7 +17,8 @@ export type RootStackParamList = {
   TransactionIo: { walletId: string; txid: string; side: 'in' | 'out' };
   AddressDetail: { walletId: string; address: string };
   UtxoDetail: { walletId: string; txid: string; vout: number };
-  PrivacyReview: undefined;
+  /** With `group`, the screen lists the findings of one folded group. */
+  PrivacyReview: { group: FindingGroupKey } | undefined;
   /** `outpoint` is `txid:vout` of a UTXO that starts selected. */
   LinkCheck: { walletId: string; outpoint?: string };
   AddressLookup: undefined;

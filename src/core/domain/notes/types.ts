@@ -6,3 +6,7 @@ export interface NoteTarget {
   /** The txid, the address, or `txid:vout`. */
   readonly refId: string;
 }
+
+export interface Note extends NoteTarget {
+  readonly text: string;
+}

@@ -1,0 +1,63 @@
+import type { LinkData, LinkQueries } from '../../application/ports/linkQueries';
+import type { SpendingTransaction } from '../../domain/privacy/AddressClusters';
+import type { AddressNote, LinkUtxo } from '../../domain/privacy/linkCheck';
+import { IS_REUSED_ADDRESS } from './addressItemSql';
+import type { Database, SqlExecutor } from './Database';
+
+export class SqlLinkQueries implements LinkQueries {
+  constructor(private readonly database: Database) {}
+
+  loadLinkData(walletId: string): Promise<LinkData> {
+    return this.database.runTransaction(async executor => ({
+      transactions: await loadSpendingTransactions(executor, walletId),
+      utxos: await loadUtxos(executor, walletId),
+      notes: await loadAddressNotes(executor, walletId),
+    }));
+  }
+}
+
+async function loadSpendingTransactions(
+  executor: SqlExecutor,
+  walletId: string,
+): Promise<SpendingTransaction[]> {
+  const rows = await executor.query<{ inputCount: number; ownInputCount: number; list: string }>(
+    `SELECT t.input_count AS inputCount, t.own_input_count AS ownInputCount,
+      (SELECT group_concat(io.own_address, ' ') FROM transaction_io io
+        WHERE io.wallet_id = t.wallet_id AND io.txid = t.txid) AS list
+    FROM transactions t
+    WHERE t.wallet_id = ? AND t.own_input_count > 0`,
+    [walletId],
+  );
+  return rows.map(({ inputCount, ownInputCount, list }) => ({
+    inputCount,
+    ownInputCount,
+    ownAddresses: list.split(' '),
+  }));
+}
+
+async function loadUtxos(executor: SqlExecutor, walletId: string): Promise<LinkUtxo[]> {
+  const rows = await executor.query<Omit<LinkUtxo, 'isReused'> & { isReused: number }>(
+    `SELECT txid || ':' || vout AS outpoint, address, value_sats AS valueSats,
+      address IN (SELECT a.address FROM addresses a WHERE a.wallet_id = ?1 AND ${IS_REUSED_ADDRESS})
+        AS isReused
+    FROM utxos
+    WHERE wallet_id = ?1
+    ORDER BY value_sats DESC, txid DESC, vout DESC`,
+    [walletId],
+  );
+  return rows.map(row => ({ ...row, isReused: row.isReused === 1 }));
+}
+
+/** The note of a spent output counts too: it tells where the coins of its cluster came from. */
+function loadAddressNotes(executor: SqlExecutor, walletId: string): Promise<AddressNote[]> {
+  return executor.query<AddressNote>(
+    `SELECT n.wallet_id AS walletId, n.ref_type AS refType, n.ref_id AS refId, n.text,
+      COALESCE(io.own_address, n.ref_id) AS address
+    FROM notes n
+    LEFT JOIN transaction_io io
+      ON io.wallet_id = n.wallet_id AND io.txid = substr(n.ref_id, 1, 64)
+      AND (n.ref_type = 'tx' OR (io.side = 'out' AND n.ref_id = io.txid || ':' || io.n))
+    WHERE n.wallet_id = ? AND (n.ref_type = 'address' OR io.own_address IS NOT NULL)`,
+    [walletId],
+  );
+}
