@@ -12,15 +12,15 @@ import {
 } from '../../domain/charts/balanceHistory';
 import type { Database } from './Database';
 import {
-  SELECT_TRANSACTION_ITEMS,
   toTransactionListItem,
+  TRANSACTION_ITEM_COLUMNS,
+  TRANSACTION_ITEM_JOINS,
   type TransactionItemRow,
 } from './transactionItemSql';
 
 /** The `sort_height` of a mempool transaction. */
 const MEMPOOL_SORT_HEIGHT = 2147483647;
 
-/** Each condition reads only columns of the index `transactions_by_height`. */
 const FILTER_CONDITIONS: Readonly<Record<ActivityFilter, string>> = {
   all: 'TRUE',
   received: 't.net_sats > 0',
@@ -68,17 +68,18 @@ export class SqlActivityQueries implements ActivityQueries {
 
   async getBalanceHistory(walletId: string): Promise<BalanceHistoryEntry[]> {
     const blockNets = await this.database.query<BlockNet>(
-      `SELECT t.sort_height AS blockHeight, b.time AS blockTime, SUM(t.net_sats) AS netSats
-      FROM transactions t
-      CROSS JOIN blocks b ON b.wallet_id = t.wallet_id AND b.height = t.sort_height
-      WHERE t.wallet_id = ?
-      GROUP BY t.sort_height ORDER BY t.sort_height`,
-      [walletId],
+      `SELECT b.height AS blockHeight, b.time AS blockTime, t.net_sats AS netSats
+      FROM (
+        SELECT block_height, SUM(net_sats) AS net_sats FROM transactions
+        WHERE wallet_id = ? GROUP BY block_height) t
+      CROSS JOIN blocks b ON b.wallet_id = ? AND b.height = t.block_height
+      ORDER BY t.block_height`,
+      [walletId, walletId],
     );
     return computeBalanceHistory(blockNets);
   }
 
-  /** Selects the page's keys first, so that the joins run only for the rows that are returned. */
+  /** Selects the page first, so that the joins run only for the rows that are returned. */
   private async listPage(
     walletId: string,
     condition: string,
@@ -86,11 +87,11 @@ export class SqlActivityQueries implements ActivityQueries {
     { limit, offset }: PageRequest,
   ): Promise<TransactionListItem[]> {
     const rows = await this.database.query<TransactionItemRow>(
-      `${SELECT_TRANSACTION_ITEMS}
-      WHERE (t.wallet_id, t.txid) IN (
-        SELECT t.wallet_id, t.txid FROM transactions t
-        WHERE t.wallet_id = ? AND ${condition} ${NEWEST_FIRST} LIMIT ? OFFSET ?)
-      ${NEWEST_FIRST}`,
+      `SELECT ${TRANSACTION_ITEM_COLUMNS}
+      FROM (
+        SELECT * FROM transactions t
+        WHERE t.wallet_id = ? AND ${condition} ${NEWEST_FIRST} LIMIT ? OFFSET ?) t
+      ${TRANSACTION_ITEM_JOINS} ${NEWEST_FIRST}`,
       [walletId, ...conditionParameters, limit, offset],
     );
     return rows.map(toTransactionListItem);

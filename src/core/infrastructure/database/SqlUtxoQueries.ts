@@ -13,21 +13,23 @@ import type { Outpoint } from '../../domain/transaction/types';
 import { IS_REUSED_ADDRESS } from './addressItemSql';
 import type { Database } from './Database';
 import {
-  SELECT_UTXO_ITEMS,
   toUtxoListItem,
   UTXO_ITEM_COLUMNS,
   UTXO_ITEM_JOINS,
   type UtxoItemRow,
 } from './utxoItemSql';
 
-/** Conditions on `u` (utxos). `?1` is the wallet's id, so each subquery runs once. */
+/** Takes the wallet's id twice. SQLite evaluates only the tables that a condition names. */
+const FILTER_TABLES = `WITH
+  reused_addresses AS (
+    SELECT a.address FROM addresses a WHERE a.wallet_id = ? AND ${IS_REUSED_ADDRESS}),
+  noted_outpoints AS (SELECT ref_id FROM notes WHERE wallet_id = ? AND ref_type = 'utxo')`;
+
 const FILTER_CONDITIONS: Readonly<Record<UtxoFilter, string>> = {
   all: 'TRUE',
-  reused: `u.address IN
-    (SELECT a.address FROM addresses a WHERE a.wallet_id = ?1 AND ${IS_REUSED_ADDRESS})`,
+  reused: 'u.address IN reused_addresses',
   dust: `u.value_sats < ${DUST_THRESHOLD_SATS}`,
-  noted: `u.txid || ':' || u.vout IN
-    (SELECT ref_id FROM notes WHERE wallet_id = ?1 AND ref_type = 'utxo')`,
+  noted: "u.txid || ':' || u.vout IN noted_outpoints",
 };
 
 const ORDER_TERMS: Readonly<Record<UtxoOrder, string>> = {
@@ -47,26 +49,28 @@ export class SqlUtxoQueries implements UtxoQueries {
     { filter, order }: UtxoSelection,
     { limit, offset }: PageRequest,
   ): Promise<UtxoListItem[]> {
-    // The page's keys are selected first, so that the joins run only for the returned rows.
+    // The page is selected first, so that the joins run only for the returned rows.
     const rows = await this.database.query<UtxoItemRow>(
-      `${SELECT_UTXO_ITEMS}
-      WHERE (u.wallet_id, u.txid, u.vout) IN (
-        SELECT u.wallet_id, u.txid, u.vout FROM utxos u
-        WHERE u.wallet_id = ?1 AND ${FILTER_CONDITIONS[filter]}
-        ORDER BY ${ORDER_TERMS[order]} LIMIT ?2 OFFSET ?3)
-      ORDER BY ${ORDER_TERMS[order]}`,
-      [walletId, limit, offset],
+      `${FILTER_TABLES}
+      SELECT ${UTXO_ITEM_COLUMNS}
+      FROM (
+        SELECT * FROM utxos u
+        WHERE u.wallet_id = ? AND ${FILTER_CONDITIONS[filter]}
+        ORDER BY ${ORDER_TERMS[order]} LIMIT ? OFFSET ?) u
+      ${UTXO_ITEM_JOINS} ORDER BY ${ORDER_TERMS[order]}`,
+      [walletId, walletId, walletId, limit, offset],
     );
     return rows.map(toUtxoListItem);
   }
 
   async getUtxoTotals(walletId: string, filter: UtxoFilter): Promise<UtxoTotals> {
     const [totals] = await this.database.query<UtxoTotals>(
-      `SELECT COUNT(*) AS utxoCount, COALESCE(SUM(u.value_sats), 0) AS valueSats,
+      `${FILTER_TABLES}
+      SELECT COUNT(*) AS utxoCount, COALESCE(SUM(u.value_sats), 0) AS valueSats,
         COUNT(*) FILTER (WHERE ${FILTER_CONDITIONS.reused}) AS reusedCount,
         COUNT(*) FILTER (WHERE ${FILTER_CONDITIONS.dust}) AS dustCount
-      FROM utxos u WHERE u.wallet_id = ?1 AND ${FILTER_CONDITIONS[filter]}`,
-      [walletId],
+      FROM utxos u WHERE u.wallet_id = ? AND ${FILTER_CONDITIONS[filter]}`,
+      [walletId, walletId, walletId],
     );
     return totals ?? EMPTY_TOTALS;
   }

@@ -26,12 +26,9 @@ export interface TransactionItemRow {
   readonly peersJson: string;
 }
 
-/**
- * Selects `TransactionItemRow`s. Append a WHERE clause on `t` (transactions), `w` (wallets) or
- * `n` (notes). CROSS JOIN fixes the join order, so that each peer is one primary key lookup.
- */
-export const SELECT_TRANSACTION_ITEMS = `
-  SELECT t.wallet_id AS walletId, w.label AS walletLabel, w.network, w.tip_height AS tipHeight,
+/** CROSS JOIN fixes the join order, so that each peer is one primary key lookup. */
+export const TRANSACTION_ITEM_COLUMNS = `
+  t.wallet_id AS walletId, w.label AS walletLabel, w.network, w.tip_height AS tipHeight,
     t.txid, t.block_height AS blockHeight, COALESCE(b.time * 1000, t.first_seen_at) AS time,
     t.net_sats AS netSats, t.fee_sats AS feeSats, t.vsize, t.is_coinbase AS isCoinbase,
     t.input_count AS inputCount, t.own_input_count AS ownInputCount, n.text AS note,
@@ -41,11 +38,16 @@ export const SELECT_TRANSACTION_ITEMS = `
         'ownInputCount', peer.own_input_count))
       FROM wallets peer_wallet
       CROSS JOIN transactions peer ON peer.wallet_id = peer_wallet.id AND peer.txid = t.txid
-      WHERE peer_wallet.id <> t.wallet_id) AS peersJson
-  FROM transactions t
+      WHERE peer_wallet.id <> t.wallet_id) AS peersJson`;
+
+export const TRANSACTION_ITEM_JOINS = `
   JOIN wallets w ON w.id = t.wallet_id
   LEFT JOIN blocks b ON b.wallet_id = t.wallet_id AND b.height = t.block_height
   LEFT JOIN notes n ON n.wallet_id = t.wallet_id AND n.ref_type = 'tx' AND n.ref_id = t.txid`;
+
+/** Selects `TransactionItemRow`s. Append a WHERE clause on `t` (transactions) or `n` (notes). */
+export const SELECT_TRANSACTION_ITEMS = `
+  SELECT ${TRANSACTION_ITEM_COLUMNS} FROM transactions t ${TRANSACTION_ITEM_JOINS}`;
 
 export function toTransactionListItem(row: TransactionItemRow): TransactionListItem {
   const totals = { ...row, isCoinbase: row.isCoinbase === 1 };
