@@ -1,6 +1,6 @@
 const HOUR_MS = 3_600_000;
 
-/** A gap of two hours between blocks occurs about once in three years, and header times are inexact. */
+/** A gap of two hours between blocks does occur, and header times are inexact. */
 const STALE_TIP_HOURS = 3;
 
 /**
