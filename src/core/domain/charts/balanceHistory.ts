@@ -30,7 +30,10 @@ export function computeBalanceHistory(blockNets: readonly BlockNet[]): BalanceHi
 /** Adds the histories of wallets on one network. A transfer between two nets to its fee. */
 export function mergeBalanceHistories(
   histories: readonly (readonly BalanceHistoryEntry[])[],
-): BalanceHistoryEntry[] {
+): readonly BalanceHistoryEntry[] {
+  if (histories.length <= 1) {
+    return histories[0] ?? [];
+  }
   const blockNets = histories.flatMap(history =>
     history.map(({ blockHeight, blockTime, balanceSats }, index) => ({
       blockHeight,

@@ -8,7 +8,6 @@ import type { SqlValue } from '../../application/ports/storage';
 import {
   computeBalanceHistory,
   type BalanceHistoryEntry,
-  type BlockNet,
 } from '../../domain/charts/balanceHistory';
 import type { Database } from './Database';
 import {
@@ -67,16 +66,20 @@ export class SqlActivityQueries implements ActivityQueries {
   }
 
   async getBalanceHistory(walletId: string): Promise<BalanceHistoryEntry[]> {
-    const blockNets = await this.database.query<BlockNet>(
-      `SELECT b.height AS blockHeight, b.time AS blockTime, t.net_sats AS netSats
+    // One JSON value leaves the driver about twice as fast as a row per block.
+    const [row] = await this.database.query<{ blocksJson: string }>(
+      `SELECT json_group_array(json_array(b.height, b.time, t.net_sats) ORDER BY b.height)
+        AS blocksJson
       FROM (
         SELECT block_height, SUM(net_sats) AS net_sats FROM transactions
         WHERE wallet_id = ? GROUP BY block_height) t
-      CROSS JOIN blocks b ON b.wallet_id = ? AND b.height = t.block_height
-      ORDER BY t.block_height`,
+      CROSS JOIN blocks b ON b.wallet_id = ? AND b.height = t.block_height`,
       [walletId, walletId],
     );
-    return computeBalanceHistory(blockNets);
+    const blocks = JSON.parse(row?.blocksJson ?? '[]') as [number, number, number][];
+    return computeBalanceHistory(
+      blocks.map(([blockHeight, blockTime, netSats]) => ({ blockHeight, blockTime, netSats })),
+    );
   }
 
   /** Selects the page first, so that the joins run only for the rows that are returned. */
