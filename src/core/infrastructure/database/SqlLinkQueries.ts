@@ -38,12 +38,12 @@ async function loadSpendingTransactions(
 async function loadUtxos(executor: SqlExecutor, walletId: string): Promise<LinkUtxo[]> {
   const rows = await executor.query<Omit<LinkUtxo, 'isReused'> & { isReused: number }>(
     `SELECT txid || ':' || vout AS outpoint, address, value_sats AS valueSats,
-      address IN (SELECT a.address FROM addresses a WHERE a.wallet_id = ?1 AND ${IS_REUSED_ADDRESS})
+      address IN (SELECT a.address FROM addresses a WHERE a.wallet_id = ? AND ${IS_REUSED_ADDRESS})
         AS isReused
     FROM utxos
-    WHERE wallet_id = ?1
+    WHERE wallet_id = ?
     ORDER BY value_sats DESC, txid DESC, vout DESC`,
-    [walletId],
+    [walletId, walletId],
   );
   return rows.map(row => ({ ...row, isReused: row.isReused === 1 }));
 }

@@ -7,24 +7,24 @@ import type { Database } from './Database';
 import { upsertRows } from './sqlHelpers';
 
 const JOIN_OWN_IO = `
-  CROSS JOIN transaction_io io ON io.wallet_id = ?2 AND io.txid = substr(refs.value, 1, 64)
+  CROSS JOIN transaction_io io ON io.wallet_id = ? AND io.txid = substr(refs.value, 1, 64)
     AND io.n = CAST(substr(refs.value, 66) AS INTEGER) AND io.own_address IS NOT NULL`;
 
-/** `?1` is a JSON array of refs and `?2` the wallet's id. `refIndex` is the index in the array. */
+/** The parameters are a JSON array of refs and the wallet's id. `refIndex` indexes the array. */
 const MATCH_STATEMENTS: Readonly<Record<LabelType, string>> = {
   tx: `SELECT refs.key AS refIndex, 'tx' AS refType, t.txid AS refId
-    FROM json_each(?1) refs
-    CROSS JOIN transactions t ON t.wallet_id = ?2 AND t.txid = refs.value`,
+    FROM json_each(?) refs
+    CROSS JOIN transactions t ON t.wallet_id = ? AND t.txid = refs.value`,
   addr: `SELECT refs.key AS refIndex, 'address' AS refType, a.address AS refId
-    FROM json_each(?1) refs
-    CROSS JOIN addresses a ON a.wallet_id = ?2 AND a.address = refs.value
+    FROM json_each(?) refs
+    CROSS JOIN addresses a ON a.wallet_id = ? AND a.address = refs.value
     CROSS JOIN wallets w ON w.id = a.wallet_id
     WHERE ${IS_WATCHED_ADDRESS}`,
   output: `SELECT refs.key AS refIndex, 'utxo' AS refType, refs.value AS refId
-    FROM json_each(?1) refs ${JOIN_OWN_IO} AND io.side = 'out'`,
+    FROM json_each(?) refs ${JOIN_OWN_IO} AND io.side = 'out'`,
   input: `SELECT refs.key AS refIndex, 'utxo' AS refType,
       io.previous_txid || ':' || io.previous_vout AS refId
-    FROM json_each(?1) refs ${JOIN_OWN_IO} AND io.side = 'in'`,
+    FROM json_each(?) refs ${JOIN_OWN_IO} AND io.side = 'in'`,
 };
 
 const TARGET_CONDITION = 'wallet_id = ? AND ref_type = ? AND ref_id = ?';

@@ -4,6 +4,7 @@ import type { SearchQueries } from '../../application/ports/searchQueries';
 import type { UtxoListItem } from '../../application/ports/utxoQueries';
 import type { Note } from '../../domain/notes/types';
 import type { SearchQuery } from '../../domain/search/searchQuery';
+import { formatOutpoint } from '../../domain/transaction/outpoint';
 import {
   IS_WATCHED_ADDRESS,
   SELECT_ADDRESS_ITEMS,
@@ -18,54 +19,56 @@ import {
 } from './transactionItemSql';
 import { SELECT_UTXO_ITEMS, toUtxoListItem, type UtxoItemRow } from './utxoItemSql';
 
-// In the statements below, ?1 is the txid prefix and ?2 a JSON array of amounts. Each branch of a
-// UNION reads no row when its parameter is null or empty.
+/** A condition that is evaluated only when `value`, its one parameter, is not null. */
+interface Criterion {
+  readonly condition: string;
+  readonly value: string | null;
+}
 
-/** Lets an index that starts with wallet_id serve a search across wallets. */
-const IN_ANY_WALLET = 'wallet_id IN (SELECT id FROM wallets)';
-/** "g" sorts after every hexadecimal digit. */
-const HAS_TXID_PREFIX = "txid >= ?1 AND txid < ?1 || 'g'";
-const AMOUNTS = '(SELECT value FROM json_each(?2))';
+const IN_AMOUNTS = 'IN (SELECT value FROM json_each(?))';
 
 export class SqlSearchQueries implements SearchQueries {
   constructor(private readonly database: Database) {}
 
   async searchTransactions(query: SearchQuery, limit: number): Promise<TransactionListItem[]> {
-    const rows = await this.database.query<TransactionItemRow>(
-      `${SELECT_TRANSACTION_ITEMS}
-      WHERE (t.wallet_id, t.txid) IN (
-        SELECT wallet_id, txid FROM (
-          SELECT wallet_id, txid, sort_height FROM transactions
-          WHERE ${IN_ANY_WALLET} AND ${HAS_TXID_PREFIX}
-          UNION
-          SELECT wallet_id, txid, sort_height FROM transactions
-          WHERE ?2 <> '[]' AND (abs(net_sats) IN ${AMOUNTS} OR -net_sats - fee_sats IN ${AMOUNTS})
-          UNION
-          SELECT wallet_id, txid, sort_height FROM transactions spend
-          WHERE ?3 IS NOT NULL AND own_input_count > 0 AND EXISTS (
+    const amountsJson = formatAmounts(query);
+    const rows = await this.selectMatches<TransactionItemRow>(
+      conditions => `${SELECT_TRANSACTION_ITEMS}
+        WHERE (t.wallet_id, t.txid) IN (
+          SELECT wallet_id, txid FROM transactions t
+          WHERE ${conditions} ORDER BY sort_height DESC, txid LIMIT ?)
+        ORDER BY t.sort_height DESC, t.txid`,
+      [
+        { condition: 'txid GLOB ?', value: formatTxidPattern(query) },
+        { condition: `abs(net_sats) ${IN_AMOUNTS}`, value: amountsJson },
+        { condition: `-net_sats - fee_sats ${IN_AMOUNTS}`, value: amountsJson },
+        {
+          condition: `own_input_count > 0 AND EXISTS (
             SELECT 1 FROM transaction_io io
-            WHERE io.wallet_id = spend.wallet_id AND io.txid = spend.txid AND io.side = 'out'
-              AND io.script = ?3)
-        ) ORDER BY sort_height DESC, txid LIMIT ?4)
-      ORDER BY t.sort_height DESC, t.txid`,
-      [query.txidPrefix, JSON.stringify(query.amountsSats), query.script, limit],
+            WHERE io.wallet_id = t.wallet_id AND io.txid = t.txid AND io.side = 'out'
+              AND io.script = ?)`,
+          value: query.script,
+        },
+      ],
+      limit,
     );
     return rows.map(toTransactionListItem);
   }
 
   async searchUtxos(query: SearchQuery, limit: number): Promise<UtxoListItem[]> {
-    const rows = await this.database.query<UtxoItemRow>(
-      `${SELECT_UTXO_ITEMS}
-      WHERE (u.wallet_id, u.txid, u.vout) IN (
-        SELECT wallet_id, txid, vout FROM (
-          SELECT wallet_id, txid, vout, value_sats FROM utxos
-          WHERE ${IN_ANY_WALLET} AND ${HAS_TXID_PREFIX} AND vout = COALESCE(?3, vout)
-          UNION
-          SELECT wallet_id, txid, vout, value_sats FROM utxos
-          WHERE ${IN_ANY_WALLET} AND value_sats IN ${AMOUNTS}
-        ) ORDER BY value_sats DESC, txid, vout LIMIT ?4)
-      ORDER BY u.value_sats DESC, u.txid, u.vout`,
-      [query.txidPrefix, JSON.stringify(query.amountsSats), query.outpoint?.vout ?? null, limit],
+    const rows = await this.selectMatches<UtxoItemRow>(
+      conditions => `${SELECT_UTXO_ITEMS}
+        WHERE (u.wallet_id, u.txid, u.vout) IN (
+          SELECT wallet_id, txid, vout FROM utxos
+          WHERE ${conditions} ORDER BY value_sats DESC, txid, vout LIMIT ?)
+        ORDER BY u.value_sats DESC, u.txid, u.vout`,
+      [
+        query.outpoint
+          ? { condition: "txid || ':' || vout = ?", value: formatOutpoint(query.outpoint) }
+          : { condition: 'txid GLOB ?', value: formatTxidPattern(query) },
+        { condition: `value_sats ${IN_AMOUNTS}`, value: formatAmounts(query) },
+      ],
+      limit,
     );
     return rows.map(toUtxoListItem);
   }
@@ -93,4 +96,28 @@ export class SqlSearchQueries implements SearchQueries {
       'SELECT wallet_id AS walletId, ref_type AS refType, ref_id AS refId, text FROM notes',
     );
   }
+
+  /** Selects the rows that meet any criterion. The statement's last parameter is `limit`. */
+  private async selectMatches<Row>(
+    buildStatement: (conditions: string) => string,
+    criteria: readonly Criterion[],
+    limit: number,
+  ): Promise<Row[]> {
+    const activeCriteria = criteria.filter(criterion => criterion.value !== null);
+    if (activeCriteria.length === 0) {
+      return [];
+    }
+    return this.database.query<Row>(
+      buildStatement(activeCriteria.map(criterion => `(${criterion.condition})`).join(' OR ')),
+      [...activeCriteria.map(criterion => criterion.value), limit],
+    );
+  }
+}
+
+function formatTxidPattern({ txidPrefix }: SearchQuery): string | null {
+  return txidPrefix === null ? null : `${txidPrefix}*`;
+}
+
+function formatAmounts({ amountsSats }: SearchQuery): string | null {
+  return amountsSats.length === 0 ? null : JSON.stringify(amountsSats);
 }
