@@ -1,5 +1,6 @@
 import { createView, hexToBytes } from '@noble/hashes/utils.js';
 import type { Network } from '../descriptor/types';
+import { AppError } from '../errors/AppError';
 import { computeIdentifier, toDisplayHex } from './hashes';
 import type { BlockHeader } from './types';
 
@@ -53,4 +54,16 @@ export function decodeBlockHeader(headerHex: string, height: number): BlockHeade
 /** Returns null when `genesisHash` belongs to no Bitcoin network. */
 export function identifyBlockchain(genesisHash: string): Blockchain | null {
   return BLOCKCHAINS_BY_GENESIS_HASH[genesisHash] ?? null;
+}
+
+/** A server on another network answers with empty histories, which would read as a zero balance. */
+export function assertSameNetwork(genesisHash: string, walletNetwork: Network): void {
+  const serverNetwork = identifyBlockchain(genesisHash)?.network;
+  if (serverNetwork !== walletNetwork) {
+    throw new AppError(
+      'network_mismatch',
+      `genesisHash ${genesisHash} is not on the wallet's network ${walletNetwork}`,
+      { serverNetwork: serverNetwork ?? 'unknown', walletNetwork },
+    );
+  }
 }
