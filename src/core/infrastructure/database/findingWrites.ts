@@ -1,0 +1,72 @@
+import type { Finding } from '../../domain/privacy/types';
+import { DUST_THRESHOLD_SATS, findReceivedDust } from '../../domain/privacy/walletFindings';
+import type { SqlExecutor } from './Database';
+import { IN_LIST, toListParameter, upsertRows } from './sqlHelpers';
+
+interface SmallUtxoRow {
+  txid: string;
+  vout: number;
+  valueSats: number;
+  isFundedByWatchedWallet: number;
+}
+
+/** Makes `findings` the only findings on the addresses or transactions in `refIds`. */
+export async function replaceFindings(
+  executor: SqlExecutor,
+  walletId: string,
+  refIds: readonly string[],
+  findings: readonly Finding[],
+  createdAt: number,
+): Promise<void> {
+  await executor.execute(
+    `DELETE FROM findings
+     WHERE wallet_id = ? AND ref_id IN ${IN_LIST} AND kind || ':' || ref_id NOT IN ${IN_LIST}`,
+    [
+      walletId,
+      toListParameter(refIds),
+      toListParameter(findings.map(({ kind, refId }) => `${kind}:${refId}`)),
+    ],
+  );
+  await upsertFindings(executor, walletId, findings, createdAt);
+}
+
+/** Covers every wallet, because an output is not dust when another watched wallet paid it. */
+export async function rebuildDustFindings(executor: SqlExecutor, createdAt: number): Promise<void> {
+  for (const wallet of await executor.query<{ id: string }>('SELECT id FROM wallets')) {
+    const rows = await executor.query<SmallUtxoRow>(
+      `SELECT txid, vout, value_sats AS valueSats, EXISTS (
+         SELECT 1 FROM transactions
+         WHERE wallet_id IN (SELECT id FROM wallets) AND txid = utxos.txid AND own_input_count > 0
+       ) AS isFundedByWatchedWallet
+       FROM utxos WHERE wallet_id = ? AND value_sats < ?`,
+      [wallet.id, DUST_THRESHOLD_SATS],
+    );
+    const findings = rows.flatMap(row =>
+      findReceivedDust({ ...row, isFundedByWatchedWallet: row.isFundedByWatchedWallet === 1 }),
+    );
+    await executor.execute(
+      `DELETE FROM findings
+       WHERE kind = 'dust_received' AND wallet_id = ? AND ref_id NOT IN ${IN_LIST}`,
+      [wallet.id, toListParameter(findings.map(finding => finding.refId))],
+    );
+    await upsertFindings(executor, wallet.id, findings, createdAt);
+  }
+}
+
+function upsertFindings(
+  executor: SqlExecutor,
+  walletId: string,
+  findings: readonly Finding[],
+  createdAt: number,
+): Promise<void> {
+  const rows = findings.map(finding => ({
+    wallet_id: walletId,
+    kind: finding.kind,
+    severity: finding.severity,
+    ref_type: finding.refType,
+    ref_id: finding.refId,
+    occurrence_count: finding.occurrenceCount,
+    created_at: createdAt,
+  }));
+  return upsertRows(executor, 'findings', ['wallet_id', 'ref_id', 'kind'], rows, ['created_at']);
+}
