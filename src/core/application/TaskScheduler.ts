@@ -29,6 +29,24 @@ export class TaskScheduler {
     }
   }
 
+  /** Starts `task` for every item without waiting for earlier ones, and rejects with the first. */
+  mapConcurrently<Item, Result>(
+    items: Iterable<Item>,
+    task: (item: Item) => Result | Promise<Result>,
+  ): Promise<Result[]> {
+    return new Promise((resolve, reject) => {
+      const results: Promise<Result>[] = [];
+      this.forEach(items, item => {
+        const result = Promise.resolve(task(item));
+        // A task can fail while later ones are still being started.
+        result.catch(reject);
+        results.push(result);
+      })
+        .then(() => Promise.all(results))
+        .then(resolve, reject);
+    });
+  }
+
   private hasSliceEnded(): boolean {
     // The absolute value keeps a clock that was set back from producing an unbounded slice.
     return Math.abs(this.clock.now() - this.sliceStartMs) >= TIME_SLICE_MS;

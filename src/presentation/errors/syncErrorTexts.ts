@@ -5,7 +5,10 @@ const TRY_ANOTHER_SERVER = 'Your saved data is unchanged. Sync again, or choose 
 
 export const SYNC_ERROR_TEXTS: ErrorTexts<SyncErrorCode> = {
   network_mismatch: ({ serverNetwork, walletNetwork }) => ({
-    message: `The server is on ${serverNetwork}, but this wallet is on ${walletNetwork}.`,
+    message:
+      serverNetwork === 'unknown'
+        ? 'The server is not on a Bitcoin network that Satglass knows.'
+        : `The server is on ${serverNetwork}, but this wallet is on ${walletNetwork}.`,
     advice: 'Choose a server on the wallet’s network.',
   }),
   server_behind: ({ blockCount }) => ({

@@ -28,6 +28,11 @@ export interface AddressUpdate extends DerivedAddress {
   readonly receiveCount: number;
   readonly balance: Balance;
   readonly utxos: readonly Utxo[];
+  readonly findings: readonly Finding[];
+}
+
+export interface TransactionUpdate extends WalletTransaction {
+  readonly findings: readonly Finding[];
 }
 
 /** The difference between the stored state of a wallet and the server's. */
@@ -38,16 +43,9 @@ export interface WalletUpdate {
   readonly addressCounts: Readonly<Record<AddressChain, number>>;
   readonly derivedAddresses: readonly DerivedAddress[];
   readonly addresses: readonly AddressUpdate[];
-  readonly transactions: readonly WalletTransaction[];
+  readonly transactions: readonly TransactionUpdate[];
   readonly removedTxids: readonly string[];
   readonly blocks: readonly Block[];
-  /** Every finding on `addresses` and `transactions`. */
-  readonly findings: readonly Finding[];
-}
-
-export interface Spend {
-  readonly outpoint: Outpoint;
-  readonly spenderTxid: string;
 }
 
 export interface SyncRepository {
@@ -55,10 +53,11 @@ export interface SyncRepository {
   loadAddresses(walletId: string, chain: AddressChain): Promise<StoredAddress[]>;
   loadTxids(walletId: string): Promise<Set<string>>;
   loadTxidsOfAddresses(walletId: string, addresses: readonly string[]): Promise<string[]>;
+  loadTxidsAboveHeight(walletId: string, height: number): Promise<string[]>;
   /** Omits txids that are not stored. */
   loadTransactions(walletId: string, txids: readonly string[]): Promise<WalletTransaction[]>;
-  /** Returns the stored inputs that spend an output of one of `parentTxids`. */
-  loadSpends(walletId: string, parentTxids: readonly string[]): Promise<Spend[]>;
+  /** Returns the stored transactions that spend one of `outpoints`. */
+  loadSpenderTxids(walletId: string, outpoints: readonly Outpoint[]): Promise<string[]>;
   /** In height order. */
   loadBlocks(walletId: string): Promise<Block[]>;
   loadCheckpointTransactions(walletId: string): Promise<RawTransaction[]>;

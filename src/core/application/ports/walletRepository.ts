@@ -24,8 +24,9 @@ export interface WalletRepository {
   insertWallet(wallet: NewWallet): Promise<void>;
   updateLabel(walletId: string, label: string): Promise<void>;
   updateGapLimit(walletId: string, gapLimit: number): Promise<void>;
-  /** Removes the rows derived from the previous script. Rejects with `wallet_duplicate`. */
+  /** For a wallet without transactions. Removes its addresses. Rejects with `wallet_duplicate`. */
   replaceScript(walletId: string, script: WalletScript): Promise<void>;
   updateSyncError(walletId: string, error: ErrorRecord): Promise<void>;
-  deleteWallet(walletId: string): Promise<void>;
+  /** `deletedAt` dates the dust findings that the deletion raises on other wallets. */
+  deleteWallet(walletId: string, deletedAt: number): Promise<void>;
 }
