@@ -1,0 +1,6 @@
+import { useColorScheme } from 'react-native';
+import { DARK_THEME, LIGHT_THEME, type Theme } from '../../shared/theme/colors';
+
+export function useTheme(): Theme {
+  return useColorScheme() === 'light' ? LIGHT_THEME : DARK_THEME;
+}
