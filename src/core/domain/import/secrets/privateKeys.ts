@@ -1,0 +1,72 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
+import { decodeBase58Check } from '../../descriptor/base58check';
+
+/** Forms with a distinctive prefix. None needs a valid checksum or its full length. */
+const PREFIXED_SECRETS: readonly RegExp[] = [
+  // An extended private key, inside other characters or with its case changed.
+  /[xyzYZtuvUV]prv[0-9A][0-9A-Za-z]{3}/,
+  /\b[xyztuv]prv[0-9a-z]{20}/i,
+  // BIP-38.
+  /\b6P[0-9A-Za-z]{50,60}\b/,
+  // codex32 (BIP-93), also in groups.
+  /\bms1[02-9](?:[\s-]{0,4}[02-9ac-hj-np-z]){36}/i,
+  /\bms1[02-9][0-9a-z]{40}/i,
+  // Silent payment keys, and the descriptor that holds one.
+  /\bt?sp(?:scan|spend)1[0-9a-z]{10}/i,
+  /\bsp\((?:\[|[0-9A-Za-z]{20})/,
+  // UR types that hold nothing but a secret.
+  /\bur:(?:crypto-)?(?:seed|bip39|sskr|prvkeys|prvkey-base)\//i,
+  // The secret fields of a wallet file, whose values may be encrypted.
+  /"(?:xprv|seed|mnemonic|passphrase|EncryptedSecret)"\s{0,8}:\s{0,8}"[^"]/,
+];
+
+/** By chance, a PSBT or a signature has parts between "+" and "/" that look like a key. */
+const LONG_BASE64 = /[0-9A-Za-z+/]{80,}/g;
+const WIF_WITH_TYPING_ERRORS = /^[59KLc][0-9A-Za-z]{47,53}$/;
+const WIF = /^(?:[59][1-9A-HJ-NP-Za-km-z]{50}|[KLc][1-9A-HJ-NP-Za-km-z]{51})$/;
+const MINI_KEY = /^S[1-9A-HJ-NP-Za-km-z]{21,39}$/;
+const RAW_HEX = /^(?:0x)?(?:(?:[0-9a-f]{8}){4,8}|[0-9a-f]{128})$/i;
+
+const MAX_WORD_SHARE = 0.75;
+
+function listTokens(text: string): string[] {
+  return text.replace(LONG_BASE64, ' ').match(/[0-9A-Za-z]{22,}/g) ?? [];
+}
+
+/** Tells Base58 data from hexadecimal, a host name or a name such as "SparrowSavingsAccount2". */
+function isRandomMixedCase(token: string): boolean {
+  const wordLength = (token.match(/[A-Z]?[a-z]{3,}|[A-Z]{5,}/g) ?? []).join('').length;
+  return /[a-z]/.test(token) && /.[A-Z]/.test(token) && wordLength < token.length * MAX_WORD_SHARE;
+}
+
+function isValidWif(token: string): boolean {
+  return WIF.test(token) && decodeBase58Check(token) !== null;
+}
+
+function isMiniKey(token: string): boolean {
+  // A mini key is valid when the hash of the key and "?" starts with a zero byte.
+  return (
+    MINI_KEY.test(token) && (isRandomMixedCase(token) || sha256(utf8ToBytes(`${token}?`))[0] === 0)
+  );
+}
+
+function isPrivateKeyToken(token: string): boolean {
+  return (WIF_WITH_TYPING_ERRORS.test(token) && isRandomMixedCase(token)) || isMiniKey(token);
+}
+
+export function containsPrivateKey(text: string): boolean {
+  // Joining ordinary words can imitate a key, so a key that was split must have a valid checksum.
+  const joinedTexts = [text.replace(/[\r\n]/g, ''), text.replace(/[\s-]/g, '')];
+  return (
+    PREFIXED_SECRETS.some(pattern => pattern.test(text)) ||
+    listTokens(text).some(token => isPrivateKeyToken(token) || isValidWif(token)) ||
+    joinedTexts.flatMap(listTokens).some(isValidWif)
+  );
+}
+
+/** True when the whole of `text` is one key or seed. Outside key text, a txid would match. */
+export function isBarePrivateKey(text: string): boolean {
+  const compactText = text.replace(/[\s"'`“”‘’]/g, '');
+  return RAW_HEX.test(compactText) || (WIF.test(compactText) && isRandomMixedCase(compactText));
+}
