@@ -1,0 +1,144 @@
+import {
+  decideCertificateTrust,
+  parseFingerprint,
+} from '../../../../../src/core/domain/source/certificateTrust';
+import { listSuggestedServers } from '../../../../../src/core/domain/source/publicServers';
+import { listSourceFindings } from '../../../../../src/core/domain/source/sourceFindings';
+import {
+  parseHost,
+  parsePort,
+  parseSourceConfig,
+} from '../../../../../src/core/domain/source/sourceRules';
+import { computeStaleTipHours } from '../../../../../src/core/domain/source/staleTip';
+
+const ONION_HOST = `${'a'.repeat(56)}.onion`;
+const WIF_KEY = 'KwDiBf89QgGbjEhKnhXJuH7LrciVrZi3qYjgd9M7rFU73sVHnoWn';
+const PROXY = { host: '127.0.0.1', port: 9050 };
+const OWN = { mode: 'own', host: 'umbrel.local', port: 50001, useTls: false, proxy: null } as const;
+
+const matchError = (code: string) => expect.objectContaining({ code });
+
+describe('parseHost', () => {
+  it.each([
+    [' Umbrel.Local\n', 'umbrel.local'],
+    ['node.example.', 'node.example'],
+    ['[FD00::1]', 'fd00::1'],
+    ['192.168.1.20', '192.168.1.20'],
+  ])('normalizes %j', (text, expectedHost) => {
+    expect(parseHost(text)).toBe(expectedHost);
+  });
+
+  it.each([
+    ['  ', 'host_missing'],
+    ['my node', 'host_invalid'],
+    ['192.168.1', 'host_invalid'],
+    ['192.168.1.300', 'host_invalid'],
+    ['node..local', 'host_invalid'],
+    ['node.local:50001', 'host_invalid'],
+    ["x'; DROP TABLE wallets", 'host_invalid'],
+    ['expyuzz4wqqyqhjn.onion', 'onion_invalid'],
+    [WIF_KEY, 'secret_rejected'],
+  ])('refuses %j with %s', (text, code) => {
+    expect(() => parseHost(text)).toThrow(matchError(code));
+  });
+});
+
+describe('parsePort', () => {
+  it.each([
+    ['1', 1],
+    [' 65535 ', 65_535],
+  ])('accepts %j', (text, expectedPort) => {
+    expect(parsePort(text)).toBe(expectedPort);
+  });
+
+  it.each(['', '0', '65536', '-1', '80.5', '1e3', '0x50', 'port'])('refuses %j', text => {
+    expect(() => parsePort(text)).toThrow(matchError('port_invalid'));
+  });
+});
+
+describe('parseSourceConfig', () => {
+  it.each([
+    ['tor_public without a proxy', { mode: 'tor_public' }, 'proxy_required'],
+    ['an onion host without a proxy', { host: ONION_HOST }, 'proxy_required'],
+    ['a public host as own server', { host: 'Electrum.Blockstream.INFO.' }, 'host_not_own'],
+    ['a secret as proxy host', { proxy: { host: WIF_KEY, port: 9050 } }, 'secret_rejected'],
+    ['proxy port 0', { proxy: { ...PROXY, port: 0 } }, 'port_invalid'],
+  ])('refuses %s', (_, overrides, code) => {
+    expect(() => parseSourceConfig({ ...OWN, ...overrides } as any)).toThrow(matchError(code));
+  });
+
+  it('accepts an own server whose name only ends like a public one', () => {
+    expect(parseSourceConfig({ ...OWN, host: 'mymempool.space' }).host).toBe('mymempool.space');
+  });
+});
+
+describe('suggested servers', () => {
+  it.each(['tor_public', 'direct_public'] as const)('are valid in mode %s', mode => {
+    const proxy = mode === 'tor_public' ? PROXY : null;
+    const servers = listSuggestedServers(mode);
+
+    const hosts = servers.map(server => parseSourceConfig({ ...server, mode, proxy }).host);
+
+    expect(hosts.length).toBeGreaterThan(2);
+  });
+
+  it.each(listSuggestedServers('tor_public'))('refuses $host as own server', server => {
+    expect(() => parseSourceConfig({ ...server, mode: 'own', proxy: PROXY })).toThrow(
+      matchError('host_not_own'),
+    );
+  });
+});
+
+describe('listSourceFindings', () => {
+  it.each([
+    ['own', false, []],
+    ['tor_public', true, []],
+    ['tor_public', false, ['plain_connection warn']],
+    ['direct_public', true, ['direct_public_source high']],
+    ['direct_public', false, ['direct_public_source high', 'plain_connection warn']],
+  ] as const)('for mode %s and useTls %s returns %j', (mode, useTls, expectedFindings) => {
+    const findings = listSourceFindings({ ...OWN, mode, useTls });
+
+    expect(findings.map(({ kind, severity }) => `${kind} ${severity}`)).toEqual(expectedFindings);
+  });
+});
+
+describe('decideCertificateTrust', () => {
+  it.each([
+    [null, true, 'trusted'],
+    [null, false, 'untrusted'],
+    [{ kind: 'system' }, true, 'trusted'],
+    [{ kind: 'system' }, false, 'changed'],
+    [{ kind: 'pinned', sha256: 'aa' }, false, 'trusted'],
+    [{ kind: 'pinned', sha256: 'bb' }, false, 'changed'],
+    [{ kind: 'pinned', sha256: 'bb' }, true, 'changed'],
+  ] as const)(
+    'for record %j and systemTrusted %s returns %s',
+    (record, systemTrusted, expected) => {
+      expect(decideCertificateTrust(record, { sha256: 'aa', systemTrusted })).toBe(expected);
+    },
+  );
+});
+
+describe('parseFingerprint', () => {
+  it('reads the format of OpenSSL', () => {
+    expect(parseFingerprint(`${Array(32).fill('AB').join(':')}\n`)).toBe('ab'.repeat(32));
+  });
+
+  it('refuses a SHA-1 fingerprint', () => {
+    expect(() => parseFingerprint('ab'.repeat(20))).toThrow(matchError('fingerprint_invalid'));
+  });
+});
+
+describe('computeStaleTipHours', () => {
+  it.each([
+    [-60, null],
+    [179, null],
+    [180, 3],
+    [3000, 50],
+  ])('for a tip that is %i minutes old returns %s', (ageMinutes, expectedHours) => {
+    const tipTime = 1_700_000_000;
+
+    expect(computeStaleTipHours(tipTime, (tipTime + ageMinutes * 60) * 1000)).toBe(expectedHours);
+  });
+});

@@ -1,0 +1,343 @@
+import {
+  IDLE_INTERVAL_MS,
+  JsonRpcClient,
+} from '../../../../../src/core/infrastructure/electrum/JsonRpcClient';
+import { flushMicrotasks, ScriptedSocket } from '../../../../support/ScriptedSocket';
+
+function createClient() {
+  const socket = new ScriptedSocket();
+  const listener = { onNotification: jest.fn(), onIdle: jest.fn(), onFailure: jest.fn() };
+  const client = new JsonRpcClient(socket, listener, { now: () => Date.now() });
+  /** Resolves with the result, or with `{ errorCode }`. */
+  const call = (method = 'get', signal?: AbortSignal) =>
+    client
+      .call({ method, params: [], readResult: result => result }, signal)
+      .catch(error => ({ errorCode: error.code }));
+  const callMany = (count: number, signal?: AbortSignal) =>
+    Promise.all(Array.from({ length: count }, () => call('get', signal)));
+  return { socket, listener, client, call, callMany };
+}
+
+/** Advances fake time in steps until `promise` settles. */
+async function runUntilSettled<Result>(promise: Promise<Result>, stepMs: number) {
+  let isSettled = false;
+  void promise.finally(() => (isSettled = true));
+  while (!isSettled) {
+    jest.advanceTimersByTime(stepMs);
+    await flushMicrotasks();
+  }
+  return promise;
+}
+
+/**
+ * ElectrumX at its default limits: the cost sets a delay and a concurrency, a request that waits
+ * for 30 s fails, and output is buffered for a second.
+ */
+function serveWithElectrumXCostLimits(socket: ScriptedSocket) {
+  const waitingRequests = [];
+  let bufferedResponses = [];
+  let activeCount = 0;
+  let cost = 0;
+  setInterval(() => {
+    cost = Math.max(0, cost - 1);
+    socket.receive(...bufferedResponses);
+    bufferedResponses = [];
+  }, 1000);
+
+  function startRequests() {
+    const throttle = Math.max(0, (cost - 1000) / 9000);
+    while (waitingRequests.length > 0 && activeCount < Math.ceil(10 * (1 - throttle))) {
+      const { id, receivedAt } = waitingRequests.shift();
+      activeCount++;
+      setTimeout(() => {
+        const error = { code: -102, message: 'server busy - request timed out' };
+        bufferedResponses.push(
+          Date.now() - receivedAt > 30_000 ? { id, error } : { id, result: 'ok' },
+        );
+        cost += 1.15;
+        activeCount--;
+        startRequests();
+      }, 2500 * throttle);
+    }
+  }
+  socket.onRequest = ({ id }) => {
+    waitingRequests.push({ id, receivedAt: Date.now() });
+    startRequests();
+  };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('writing', () => {
+  it('writes the calls of one tick as single requests in one socket write', async () => {
+    const { socket, call } = createClient();
+
+    void call('first');
+    void call('second');
+    await flushMicrotasks();
+
+    expect(socket.writes.map(String)).toEqual([
+      '{"jsonrpc":"2.0","id":0,"method":"first","params":[]}\n' +
+        '{"jsonrpc":"2.0","id":1,"method":"second","params":[]}\n',
+    ]);
+  });
+
+  it('keeps at most 500 requests in flight', async () => {
+    const { socket, callMany } = createClient();
+    void callMany(600);
+    await flushMicrotasks();
+
+    socket.receive({ id: 3, result: null });
+    await flushMicrotasks();
+
+    expect(socket.requests).toHaveLength(501);
+  });
+
+  it('writes a subscription before requests that were queued earlier', async () => {
+    const { socket, call, callMany } = createClient();
+    void callMany(600);
+    await flushMicrotasks();
+
+    void call('blockchain.scripthash.subscribe');
+    socket.receive({ id: 0, result: null });
+    await flushMicrotasks();
+
+    expect(socket.requests[500].method).toBe('blockchain.scripthash.subscribe');
+  });
+
+  it('answers 50,000 queued calls in order, with one timer and one abort listener', async () => {
+    const { socket, callMany } = createClient();
+    const { signal } = new AbortController();
+    const addEventListener = jest.spyOn(signal, 'addEventListener');
+    const timerCounts = new Set();
+
+    const results = callMany(50_000, signal);
+    for (let answeredCount = 0; answeredCount < 50_000; answeredCount += 500) {
+      await flushMicrotasks();
+      timerCounts.add(jest.getTimerCount());
+      socket.receive(...socket.requests.slice(answeredCount).map(({ id }) => ({ id, result: id })));
+    }
+
+    expect((await results).every((result, index) => result === index)).toBe(true);
+    expect([...timerCounts]).toEqual([1]);
+    expect(addEventListener).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('reading', () => {
+  it('matches out-of-order responses by id', async () => {
+    const { socket, callMany } = createClient();
+    const results = callMany(2);
+    await flushMicrotasks();
+
+    socket.receive({ id: 1, result: 'second' }, { id: 0, result: 'first' });
+
+    expect(await results).toEqual(['first', 'second']);
+  });
+
+  it('reads a line that is split at every byte, also inside a character', async () => {
+    const { socket, call } = createClient();
+    const result = call();
+    await flushMicrotasks();
+
+    Buffer.from('{"id":0,"result":"₿"}\n').forEach(byte => socket.receiveBytes(Buffer.of(byte)));
+
+    expect(await result).toBe('₿');
+  });
+
+  it.each([
+    ['padding', '{"id":0,"result":7      }\n'],
+    ['a carriage return', '{"id":0,"result":7}\r\n'],
+    ['an empty line before it', '\n{"id":0,"result":7}\n'],
+    ['a null error', '{"id":0,"result":7,"error":null}\n'],
+  ])('reads a response with %s', async (_, text) => {
+    const { socket, call } = createClient();
+    const result = call();
+    await flushMicrotasks();
+
+    socket.receiveBytes(text);
+
+    expect(await result).toBe(7);
+  });
+
+  it('rejects only the call that an error names', async () => {
+    const { socket, callMany } = createClient();
+    const results = callMany(2);
+    await flushMicrotasks();
+
+    socket.receive({ id: 0, error: 'Too many history entries' }, { id: 1, result: 'ok' });
+
+    expect(await results).toEqual([{ errorCode: 'history_too_large' }, 'ok']);
+  });
+
+  it.each([
+    [
+      'id null',
+      '{"id":null,"error":{"code":-101,"message":"excessive resource usage"}}',
+      'server_busy',
+    ],
+    ['an error with no id', '{"error":"parse error"}', 'server_error'],
+    ['text that is not JSON', 'HTTP/1.1 400 Bad Request', 'response_malformed'],
+    ['an array', '[{"id":0,"result":1}]', 'response_malformed'],
+    ['an unknown id', '{"id":99,"result":1}', 'response_malformed'],
+    ['an empty object', '{}', 'response_malformed'],
+  ])('fails the connection and every call on %s', async (_, line, errorCode) => {
+    const { socket, listener, callMany } = createClient();
+    const results = callMany(2);
+    await flushMicrotasks();
+
+    socket.receiveBytes(`${line}\n`);
+
+    expect(await results).toEqual([{ errorCode }, { errorCode }]);
+    expect(socket.isClosed).toBe(true);
+    expect(listener.onFailure).toHaveBeenCalledTimes(1);
+  });
+
+  it('reads a line of exactly 16 MiB', async () => {
+    const { socket, call } = createClient();
+    const result = call();
+    await flushMicrotasks();
+
+    socket.receiveBytes(`${'{"id":0,"result":7}'.padEnd(16 * 1024 * 1024)}\n`);
+
+    expect(await result).toBe(7);
+  });
+
+  it('fails as soon as an unterminated line exceeds 16 MiB', async () => {
+    const { socket, call } = createClient();
+    const result = call();
+    await flushMicrotasks();
+
+    for (let chunkIndex = 0; chunkIndex <= 1024; chunkIndex++) {
+      socket.receiveBytes(Buffer.alloc(16 * 1024, ' '));
+    }
+
+    expect(await result).toEqual({ errorCode: 'response_too_large' });
+  });
+});
+
+describe('timeout', () => {
+  it('closes the connection and reports it as lost after 15 s without a response', async () => {
+    const { socket, listener, call } = createClient();
+    const result = call();
+
+    await jest.advanceTimersByTimeAsync(14_999);
+    expect(socket.isClosed).toBe(false);
+    await jest.advanceTimersByTimeAsync(1);
+
+    expect(await result).toEqual({ errorCode: 'request_timeout' });
+    expect(socket.isClosed).toBe(true);
+    expect(listener.onFailure).toHaveBeenCalledTimes(1);
+  });
+
+  it('restarts when an earlier call is answered', async () => {
+    const { socket, callMany } = createClient();
+    const results = callMany(3);
+
+    for (const id of [0, 1, 2]) {
+      await jest.advanceTimersByTimeAsync(14_000);
+      socket.receive({ id, result: id });
+    }
+
+    expect(await results).toEqual([0, 1, 2]);
+  });
+
+  it('does not restart for a later call, its response or a notification', async () => {
+    const { socket, call } = createClient();
+    const result = call();
+    await jest.advanceTimersByTimeAsync(14_000);
+
+    void call();
+    await flushMicrotasks();
+    socket.receive({ id: 1, result: 1 }, { method: 'notify', params: [] });
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(await result).toEqual({ errorCode: 'request_timeout' });
+  });
+
+  it('calls onIdle only after the idle interval with nothing in flight', async () => {
+    const { socket, listener, call } = createClient();
+    void call();
+    await jest.advanceTimersByTimeAsync(10_000);
+    socket.receive({ id: 0, result: null });
+
+    await jest.advanceTimersByTimeAsync(IDLE_INTERVAL_MS - 1);
+    expect(listener.onIdle).not.toHaveBeenCalled();
+    await jest.advanceTimersByTimeAsync(1);
+
+    expect(listener.onIdle).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('window', () => {
+  it.each([600, 5000])('stays at 500 with a steady round trip of %i ms', async roundTripMs => {
+    const { socket, callMany } = createClient();
+    socket.onRequest = ({ id }) => setTimeout(() => socket.receive({ id, result: 1 }), roundTripMs);
+
+    await runUntilSettled(callMany(3000), roundTripMs);
+
+    const lineCounts = socket.writes.map(bytes => String(bytes).split('\n').length - 1);
+    expect(lineCounts).toEqual([500, 500, 500, 500, 500, 500]);
+  });
+
+  it('finishes 10,000 calls under the cost limits of ElectrumX with no failure', async () => {
+    const { socket, callMany } = createClient();
+    serveWithElectrumXCostLimits(socket);
+
+    const results = await runUntilSettled(callMany(10_000), 1000);
+
+    expect(new Set(results)).toEqual(new Set(['ok']));
+  });
+});
+
+describe('cancellation', () => {
+  it('never writes a call that is aborted while queued', async () => {
+    const { socket, call } = createClient();
+    const controller = new AbortController();
+
+    const result = call('aborted', controller.signal);
+    void call('kept');
+    controller.abort();
+
+    expect(await result).toEqual({ errorCode: 'cancelled' });
+    expect(socket.requests.map(request => request.method)).toEqual(['kept']);
+  });
+
+  it('rejects an aborted call in flight at once, and accepts its late response', async () => {
+    const { socket, call } = createClient();
+    const controller = new AbortController();
+    const result = call('get', controller.signal);
+    await flushMicrotasks();
+
+    controller.abort();
+    expect(await result).toEqual({ errorCode: 'cancelled' });
+    socket.receive({ id: 0, result: 1 });
+
+    expect(socket.isClosed).toBe(false);
+  });
+
+  it('cancels written and queued calls on close, and leaves no timer', async () => {
+    const { listener, client, callMany } = createClient();
+    const results = callMany(600);
+    await flushMicrotasks();
+
+    client.close();
+
+    expect(await results).toEqual(Array(600).fill({ errorCode: 'cancelled' }));
+    expect(jest.getTimerCount()).toBe(0);
+    expect(listener.onFailure).not.toHaveBeenCalled();
+  });
+
+  it('rejects pending and later calls when the peer closes the socket', async () => {
+    const { socket, call } = createClient();
+    const pendingResult = call();
+    await flushMicrotasks();
+
+    socket.closeFromPeer();
+
+    expect(await pendingResult).toEqual({ errorCode: 'connection_closed' });
+    expect(await call()).toEqual({ errorCode: 'connection_closed' });
+    expect(jest.getTimerCount()).toBe(0);
+  });
+});
