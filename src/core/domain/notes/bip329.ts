@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { tryParseAddress } from '../search/tryParseAddress';
+import { decodeAddress } from '../descriptor/addressEncoding';
 import { AppError } from '../errors/AppError';
 import { assertNoSecret } from '../import/detectSecret';
 import { normalizeNote } from './noteRules';
@@ -119,7 +119,7 @@ export function formatLabels(notes: readonly Note[]): string {
 
 function parseRef(type: LabelType, ref: string): string | null {
   if (type === 'addr') {
-    return tryParseAddress(ref)?.address ?? null;
+    return decodeAddress(ref)?.address ?? null;
   }
   const pattern = type === 'tx' ? TXID_PATTERN : OUTPOINT_PATTERN;
   return pattern.test(ref) ? ref.toLowerCase() : null;

@@ -1,8 +1,8 @@
+import { decodeAddress } from '../descriptor/addressEncoding';
 import { assertNoSecret } from '../import/detectSecret';
 import { parseOutpoint } from '../transaction/outpoint';
 import type { Outpoint } from '../transaction/types';
 import { parseAmountQuery } from './parseAmountQuery';
-import { tryParseAddress } from './tryParseAddress';
 
 /** Every reading of the typed text. "1000" is a txid prefix, part of an address and an amount. */
 export interface SearchQuery {
@@ -29,7 +29,7 @@ export function parseSearchQuery(text: string): SearchQuery | null {
   if (identifier === '') {
     return null;
   }
-  const parsedAddress = tryParseAddress(text);
+  const parsedAddress = decodeAddress(text);
   const outpoint = OUTPOINT_PATTERN.test(identifier) ? parseOutpoint(identifier) : null;
   return {
     foldedText: foldText(text),
