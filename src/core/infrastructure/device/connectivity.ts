@@ -1,0 +1,19 @@
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import type { Connectivity } from '../../application/ports/deviceServices';
+
+// By default netinfo polls a Google URL from its first use on. No other module may import it.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+/**
+ * Ignores `isInternetReachable`, because a server on a LAN needs no internet access. While the
+ * network type is unknown, netinfo reports `isConnected` false whatever the real state is.
+ */
+function isConnected(state: NetInfoState): boolean {
+  return state.type === 'unknown' || state.isConnected;
+}
+
+export const connectivity: Connectivity = {
+  // `fetch` returns a cached state, and iOS sends no updates while the app is in the background.
+  isOnline: async () => isConnected(await NetInfo.refresh()),
+  subscribe: listener => NetInfo.addEventListener(state => listener(isConnected(state))),
+};
