@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { detectSecret } from '../../core/domain/import/detectSecret';
+import { detectSecret, type SecretField } from '../../core/domain/import/detectSecret';
 
 export interface SecretGuard {
   /** True from a rejection until the next accepted text. Render `SecretNotice` while it is. */
@@ -14,7 +14,7 @@ export interface SecretGuard {
  * Keeps secrets out of one text field: `onChangeText={text => setValue(filterText(text))}`.
  * The field must have no `maxLength`, which would truncate a secret before it is recognised.
  */
-export function useSecretGuard(field: 'key_text' | 'free_text'): SecretGuard {
+export function useSecretGuard(field: SecretField): SecretGuard {
   const [isSecretRejected, setIsSecretRejected] = useState(false);
 
   const filterText = useCallback(

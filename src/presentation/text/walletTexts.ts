@@ -5,6 +5,7 @@ import type {
   ScriptType,
 } from '../../core/domain/descriptor/types';
 import type { Wallet } from '../../core/domain/wallet/types';
+import type { ErrorText } from '../errors/errorText';
 
 export const SCRIPT_TYPE_NAMES: Readonly<Record<ScriptType, string>> = {
   p2wpkh: 'Native SegWit',
@@ -44,3 +45,8 @@ export function describeDescriptorType(descriptor: Descriptor): string {
     keyCount: descriptor.keys.length,
   });
 }
+
+export const EMPTY_CLIPBOARD_TEXT: ErrorText = {
+  message: 'There is no text to paste.',
+  advice: 'Copy it first, and allow pasting if your phone asks.',
+};

@@ -13,6 +13,7 @@ import { parseWalletExport } from '../../domain/import/parseWalletExport';
 import type { CandidateChoice, WalletCandidate } from '../../domain/import/types';
 import { assertSameNetwork } from '../../domain/transaction/blockHeader';
 import { assertGapLimit } from '../../domain/wallet/walletRules';
+import { assertNotAborted, rejectOnAbort } from '../abort';
 import type { ChainSource } from '../ports/chainSource';
 import type { WalletRepository } from '../ports/walletRepository';
 import type { ConnectionPool } from '../sync/ConnectionPool';
@@ -96,6 +97,7 @@ export class ImportService {
     signal: AbortSignal,
   ): Promise<boolean> {
     assertGapLimit(gapLimit);
+    assertNotAborted(signal);
     const { connectionPool } = this.dependencies;
     return connectionPool.withTemporaryConnection(async source => {
       assertSameNetwork(source.genesisHash, descriptor.network);
@@ -104,9 +106,8 @@ export class ImportService {
         for (let startIndex = 0; startIndex < gapLimit; startIndex += HISTORY_BATCH_SIZE) {
           const endIndex = Math.min(startIndex + HISTORY_BATCH_SIZE, gapLimit);
           const addresses = await this.deriveRange(deriveAddress, startIndex, endIndex);
-          const results = await Promise.all(
-            addresses.map(address => checkAddressHistory(source, address, signal)),
-          );
+          const requests = addresses.map(address => checkAddressHistory(source, address, signal));
+          const results = await rejectOnAbort(Promise.all(requests), signal);
           if (results.includes(true)) {
             return true;
           }

@@ -1,0 +1,131 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { DescriptorPreview } from '../../core/application/import/ImportService';
+import type { Tone } from '../../shared/theme/colors';
+import { SPACING } from '../../shared/theme/layout';
+import { useHistoryCheck, type HistoryCheck, type HistoryStatus } from '../hooks/useHistoryCheck';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { useSource } from '../hooks/useSource';
+import { Badge } from './base/Badge';
+import { Button } from './base/Button';
+import { ErrorNotice } from './base/ErrorNotice';
+import { GroupedAddress } from './base/GroupedAddress';
+import type { IconName } from './base/Icon';
+import { ListCard } from './base/ListCard';
+import { ListRow } from './base/ListRow';
+import { Notice } from './base/Notice';
+import { RadioCard } from './base/RadioCard';
+import { Text } from './base/Text';
+
+const HISTORY_BADGES: Record<HistoryStatus, { label: string; tone: Tone; icon: IconName }> = {
+  checking: { label: 'Checking…', tone: 'accent', icon: 'magnify' },
+  found: { label: 'Has history', tone: 'success', icon: 'check' },
+  none: { label: 'No history', tone: 'secondary', icon: 'minus' },
+};
+
+export interface WalletOption extends DescriptorPreview {
+  readonly title: string;
+  readonly description?: string;
+  /** The number of addresses per chain that a history check may ask about. */
+  readonly gapLimit: number;
+}
+
+interface WalletChooserProps {
+  readonly options: readonly WalletOption[];
+  readonly selectedIndex: number | null;
+  readonly onSelect: (index: number) => void;
+}
+
+/** Lets the user pick a wallet by its first address, or by asking the source which has history. */
+export function WalletChooser({
+  options,
+  selectedIndex,
+  onSelect,
+}: WalletChooserProps): ReactElement {
+  const check = useHistoryCheck(options, index => options[index].gapLimit);
+  const isEveryOptionUnused = options.every(
+    ({ duplicateLabel }, index) => duplicateLabel !== null || check.statuses[index] === 'none',
+  );
+
+  return (
+    <>
+      <HistoryCheckButton check={check} />
+      {check.error !== null && <ErrorNotice error={check.error} />}
+      {isEveryOptionUnused && (
+        <Notice
+          title="None of them has history"
+          message="Choose by the address that your signing wallet shows. Coins sent to another type may not appear there."
+        />
+      )}
+      <View accessibilityRole="radiogroup" style={styles.options}>
+        {options.map(({ title, description, duplicateLabel, receiveAddresses }, index) => {
+          const [{ address }] = receiveAddresses;
+          const status = check.statuses[index];
+          return duplicateLabel === null ? (
+            <RadioCard
+              key={index}
+              title={title}
+              description={description}
+              isSelected={index === selectedIndex}
+              onPress={() => onSelect(index)}
+            >
+              <GroupedAddress address={address} />
+              {status !== undefined && <Badge {...HISTORY_BADGES[status]} style={styles.badge} />}
+            </RadioCard>
+          ) : (
+            <ListCard key={index}>
+              <ListRow
+                title={title}
+                titleTone="secondary"
+                subtitle={`Already added as “${duplicateLabel}”.`}
+              />
+            </ListCard>
+          );
+        })}
+      </View>
+    </>
+  );
+}
+
+function describeHistoryCheck(isOnline: boolean, hasSource: boolean): string {
+  if (!hasSource) {
+    return 'This needs a blockchain source. You can choose by address without one.';
+  }
+  return isOnline
+    ? 'This shows the first addresses of each to your blockchain source.'
+    : 'You are offline. You can still choose by address.';
+}
+
+function HistoryCheckButton({ check }: { readonly check: HistoryCheck }): ReactElement {
+  const isOnline = useIsOnline();
+  const hasSource = useSource() !== null;
+  return (
+    <View style={styles.check}>
+      {check.isChecking ? (
+        <Button
+          variant="secondary"
+          icon="close"
+          label="Stop checking"
+          onPress={check.cancelCheck}
+        />
+      ) : (
+        <Button
+          variant="secondary"
+          icon="history"
+          label="Check which has history"
+          isDisabled={!isOnline || !hasSource}
+          onPress={check.startCheck}
+        />
+      )}
+      <Text variant="caption" tone="secondary" align="center">
+        {describeHistoryCheck(isOnline, hasSource)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: SPACING.sm },
+  check: { gap: SPACING.sm },
+  badge: { marginTop: SPACING.xs },
+});
