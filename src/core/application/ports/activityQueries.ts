@@ -14,6 +14,8 @@ export interface TransactionListItem {
   readonly feeSats: number | null;
   readonly feePayer: FeePayer;
   readonly blockHeight: number | null;
+  readonly blockHash: string | null;
+  readonly vsize: number;
   readonly confirmationCount: number;
   readonly isImmature: boolean;
   /** Unix milliseconds: the block's time, or when a pending transaction was first seen. */

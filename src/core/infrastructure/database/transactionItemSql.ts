@@ -14,6 +14,7 @@ export interface TransactionItemRow {
   readonly tipHeight: number;
   readonly txid: string;
   readonly blockHeight: number | null;
+  readonly blockHash: string | null;
   readonly time: number;
   readonly netSats: number;
   readonly feeSats: number | null;
@@ -29,7 +30,8 @@ export interface TransactionItemRow {
 /** CROSS JOIN fixes the join order, so that each peer is one primary key lookup. */
 export const TRANSACTION_ITEM_COLUMNS = `
   t.wallet_id AS walletId, w.label AS walletLabel, w.network, w.tip_height AS tipHeight,
-    t.txid, t.block_height AS blockHeight, COALESCE(b.time * 1000, t.first_seen_at) AS time,
+    t.txid, t.block_height AS blockHeight, b.hash AS blockHash,
+    COALESCE(b.time * 1000, t.first_seen_at) AS time,
     t.net_sats AS netSats, t.fee_sats AS feeSats, t.vsize, t.is_coinbase AS isCoinbase,
     t.input_count AS inputCount, t.own_input_count AS ownInputCount, n.text AS note,
     (SELECT json_group_array(json_object(
@@ -64,6 +66,8 @@ export function toTransactionListItem(row: TransactionItemRow): TransactionListI
     blockHeight: row.blockHeight,
     confirmationCount,
     isImmature: isImmatureCoinbase(totals.isCoinbase, confirmationCount),
+    blockHash: row.blockHash,
+    vsize: row.vsize,
     time: row.time,
     note: row.note,
   };
