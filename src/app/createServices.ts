@@ -13,6 +13,7 @@ import { PreferenceService } from '../core/application/preferences/PreferenceSer
 import { PrivacyReviewService } from '../core/application/privacy/PrivacyReviewService';
 import type { Services } from '../core/application/services';
 import { SourceService } from '../core/application/source/SourceService';
+import { TipMonitor } from '../core/application/source/TipMonitor';
 import { ConnectionPool } from '../core/application/sync/ConnectionPool';
 import { SyncService } from '../core/application/sync/SyncService';
 import { TaskScheduler } from '../core/application/TaskScheduler';
@@ -54,8 +55,10 @@ export async function createServices(
   const noteRepository = new SqlNoteRepository(database);
   const transactionRepository = new SqlTransactionRepository(database);
 
-  const connectChainSource =
-    chainSourceConnector ?? createElectrumConnector({ device, certificateRepository });
+  const tipMonitor = new TipMonitor(clock);
+  const connectChainSource = tipMonitor.observeConnector(
+    chainSourceConnector ?? createElectrumConnector({ device, certificateRepository }),
+  );
   const connectionPool = new ConnectionPool({ connectChainSource, sourceRepository });
   const sync = new SyncService({
     connectionPool,
@@ -81,6 +84,7 @@ export async function createServices(
       sourceRepository,
       certificateRepository,
       connectChainSource,
+      tipMonitor,
       sync,
       events,
       clock,

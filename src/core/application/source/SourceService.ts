@@ -10,6 +10,7 @@ import type { ChainSourceConnector, ChainSourceListener } from '../ports/chainSo
 import type { Clock } from '../ports/deviceServices';
 import type { SourceRepository } from '../ports/sourceRepository';
 import type { SyncService } from '../sync/SyncService';
+import type { ObservedTip, TipMonitor } from './TipMonitor';
 
 export interface SourceTestResult {
   readonly config: SourceConfig;
@@ -27,6 +28,7 @@ interface Dependencies {
   readonly sourceRepository: SourceRepository;
   readonly certificateRepository: CertificateRepository;
   readonly connectChainSource: ChainSourceConnector;
+  readonly tipMonitor: TipMonitor;
   readonly sync: Pick<SyncService, 'replaceSource'>;
   readonly events: AppEvents;
   readonly clock: Clock;
@@ -42,6 +44,12 @@ export class SourceService {
 
   getSource(): Promise<SavedSource | null> {
     return this.dependencies.sourceRepository.getSource();
+  }
+
+  /** Returns null until the saved source has been connected to since launch. */
+  async getObservedTip(): Promise<ObservedTip | null> {
+    const source = await this.getSource();
+    return source && this.dependencies.tipMonitor.getTip(source);
   }
 
   /** Ends every connection to the previous source, stores `config`, and starts a resync. */
