@@ -7,6 +7,8 @@ export interface SecretGuard {
   readonly isSecretRejected: boolean;
   /** Returns `text`, or "" when it holds a secret. Only the result may be kept in state. */
   readonly filterText: (text: string) => string;
+  /** For a secret that a parser found after `filterText`. The caller clears the field. */
+  readonly reportSecret: () => void;
   readonly resetRejection: () => void;
 }
 
@@ -31,7 +33,8 @@ export function useSecretGuard(field: SecretField): SecretGuard {
     },
     [field],
   );
+  const reportSecret = useCallback(() => setIsSecretRejected(true), []);
   const resetRejection = useCallback(() => setIsSecretRejected(false), []);
 
-  return { isSecretRejected, filterText, resetRejection };
+  return { isSecretRejected, filterText, reportSecret, resetRejection };
 }

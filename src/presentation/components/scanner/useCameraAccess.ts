@@ -11,16 +11,19 @@ interface CameraAccess {
 
 /** Asks for the camera on mount, and again on return from the system settings. */
 export function useCameraAccess(): CameraAccess {
-  const { qrScanner, appLifecycle, openSystemSettings } = useServices().device;
+  const { device, lock } = useServices();
+  const { qrScanner, appLifecycle, openSystemSettings } = device;
   const [status, setStatus] = useState<CameraStatus>('requesting');
   const hasOpenedSettings = useRef(false);
 
   useEffect(() => {
     function requestPermission(): void {
-      qrScanner.requestPermission().then(
-        isGranted => setStatus(isGranted ? 'granted' : 'denied'),
-        () => setStatus('unavailable'),
-      );
+      lock
+        .runSystemDialog(() => qrScanner.requestPermission())
+        .then(
+          isGranted => setStatus(isGranted ? 'granted' : 'denied'),
+          () => setStatus('unavailable'),
+        );
     }
 
     requestPermission();
@@ -31,7 +34,7 @@ export function useCameraAccess(): CameraAccess {
         requestPermission();
       }
     });
-  }, [qrScanner, appLifecycle]);
+  }, [qrScanner, appLifecycle, lock]);
 
   return {
     status,

@@ -1,0 +1,7 @@
+import type { WalletCandidate } from '../../domain/import/types';
+import { DEFAULT_GAP_LIMIT } from '../../domain/wallet/walletRules';
+
+/** The user's own limit comes first, then the one that the export proposes. */
+export function selectGapLimit(candidate: WalletCandidate, chosenGapLimit: number | null): number {
+  return chosenGapLimit ?? candidate.proposedGapLimit ?? DEFAULT_GAP_LIMIT;
+}

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import type { ImportPreview } from '../../../core/application/import/ImportService';
+import { hasErrorCode } from '../../../core/domain/errors/AppError';
+import { assertTextSize } from '../../../core/domain/import/limits';
+import { describeError } from '../../errors/describeError';
+import type { ErrorText } from '../../errors/errorText';
+import { useSecretGuard } from '../../hooks/useSecretGuard';
+import { useServices } from '../../hooks/useServices';
+import { EMPTY_CLIPBOARD_TEXT } from '../../text/walletTexts';
+import type { WalletForm } from './useWalletForm';
+
+export interface KeyInput {
+  readonly error: ErrorText | null;
+  readonly isSecretRejected: boolean;
+  readonly isReading: boolean;
+  readonly changeText: (text: string) => void;
+  readonly pasteText: () => Promise<void>;
+  /** Resolves with null when `text` is refused. Only text that holds a wallet enters the field. */
+  readonly readWallets: (text: string) => Promise<ImportPreview | null>;
+  readonly clearError: () => void;
+}
+
+/** Every way in for key text. A secret or an oversized text never reaches the form's values. */
+export function useKeyInput(form: WalletForm): KeyInput {
+  const { device, walletImport } = useServices();
+  const { isSecretRejected, filterText, reportSecret, resetRejection } = useSecretGuard('key_text');
+  const [error, setError] = useState<ErrorText | null>(null);
+  const [isReading, setIsReading] = useState(false);
+
+  function clearError(): void {
+    setError(null);
+    resetRejection();
+  }
+
+  function admitText(text: string): boolean {
+    clearError();
+    try {
+      assertTextSize(text);
+    } catch (sizeError) {
+      setError(describeError(sizeError));
+      return false;
+    }
+    const isAdmitted = filterText(text) === text;
+    if (!isAdmitted) {
+      form.setValue('keyText', '');
+    }
+    return isAdmitted;
+  }
+
+  function changeText(text: string): void {
+    if (admitText(text)) {
+      form.setValue('keyText', text);
+    }
+  }
+
+  async function pasteText(): Promise<void> {
+    const text = await device.clipboard.readText();
+    if (text.trim() === '') {
+      resetRejection();
+      setError(EMPTY_CLIPBOARD_TEXT);
+    } else {
+      changeText(text);
+    }
+  }
+
+  async function readWallets(text: string): Promise<ImportPreview | null> {
+    if (!admitText(text)) {
+      return null;
+    }
+    setIsReading(true);
+    try {
+      const scriptType = form.getValues('scriptType') ?? undefined;
+      const preview = await walletImport.previewImport(text, scriptType);
+      form.setValue('keyText', text);
+      return preview;
+    } catch (importError) {
+      // The parser also finds secrets that only decoding reveals, as inside a UR.
+      if (hasErrorCode(importError, 'secret_rejected')) {
+        form.setValue('keyText', '');
+        reportSecret();
+      } else {
+        setError(describeError(importError));
+      }
+      return null;
+    } finally {
+      setIsReading(false);
+    }
+  }
+
+  return { error, isSecretRejected, isReading, changeText, pasteText, readWallets, clearError };
+}
