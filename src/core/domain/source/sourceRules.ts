@@ -5,6 +5,8 @@ import { isWellKnownPublicHost } from './publicServers';
 import type { Endpoint, SourceConfig, SourceMode } from './types';
 
 const MAX_HOST_LENGTH = 253;
+/** The shortest Bitcoin address has 26 characters. One that is pasted as a host must not reach DNS. */
+const MAX_SINGLE_LABEL_HOST_LENGTH = 25;
 const MAX_PORT = 65_535;
 const HOST_LABEL = /^[a-z0-9_](?:[a-z0-9_-]{0,61}[a-z0-9_])?$/;
 const IPV6_ADDRESS = /^(?:[0-9a-f]{0,4}:){2,7}(?:[0-9a-f]{0,4}|\d{1,3}(?:\.\d{1,3}){3})$/;
@@ -22,7 +24,8 @@ function isValidHost(host: string): boolean {
   if (/^[\d.]+$/.test(host)) {
     return isIpv4Address(host);
   }
-  return host.length <= MAX_HOST_LENGTH && host.split('.').every(label => HOST_LABEL.test(label));
+  const maxLength = host.includes('.') ? MAX_HOST_LENGTH : MAX_SINGLE_LABEL_HOST_LENGTH;
+  return host.length <= maxLength && host.split('.').every(label => HOST_LABEL.test(label));
 }
 
 /** Returns the normalized host name or IP address. No error contains `text`. */

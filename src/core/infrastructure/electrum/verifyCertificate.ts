@@ -2,7 +2,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import type { CertificateRepository } from '../../application/ports/certificateRepository';
 import type { PeerCertificate } from '../../application/ports/socket';
-import { AppError } from '../../domain/errors/AppError';
+import { createCertificateError } from '../../domain/source/certificateProblem';
 import { decideCertificateTrust } from '../../domain/source/certificateTrust';
 import type { Endpoint } from '../../domain/source/types';
 
@@ -16,12 +16,12 @@ export async function verifyCertificate(
   const record = await certificateRepository.getRecord(endpoint);
   const decision = decideCertificateTrust(record, { sha256: fingerprint, systemTrusted });
   if (decision !== 'trusted') {
-    throw new AppError(`certificate_${decision}`, `certificate ${fingerprint} is ${decision}`, {
-      host: endpoint.host,
-      port: endpoint.port,
+    throw createCertificateError({
+      endpoint,
+      hasChanged: decision === 'changed',
       fingerprint,
-      systemTrusted: Number(systemTrusted),
-      ...(record?.kind === 'pinned' && { previousFingerprint: record.sha256 }),
+      previousFingerprint: record?.kind === 'pinned' ? record.sha256 : null,
+      systemTrusted,
     });
   }
   if (record === null) {

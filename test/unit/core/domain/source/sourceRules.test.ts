@@ -33,6 +33,7 @@ describe('parseHost', () => {
     ['my node', 'host_invalid'],
     ['192.168.1', 'host_invalid'],
     ['192.168.1.300', 'host_invalid'],
+    ['bc1qcr8te4kr609gcawutmrza0j4xv80jy8z306fyu', 'host_invalid'],
     ['node..local', 'host_invalid'],
     ['node.local:50001', 'host_invalid'],
     ["x'; DROP TABLE wallets", 'host_invalid'],

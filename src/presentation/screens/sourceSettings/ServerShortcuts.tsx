@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import {
+  listSuggestedServers,
+  type SuggestedServer,
+} from '../../../core/domain/source/publicServers';
+import { elideMiddle } from '../../../shared/format/identifier';
+import { ActionSheet, type SheetAction } from '../../components/base/ActionSheet';
+import { Button } from '../../components/base/Button';
+import { ButtonRow } from '../../components/base/ButtonRow';
+import { ErrorNotice } from '../../components/base/ErrorNotice';
+import { showErrorToast } from '../../components/base/toast';
+import { ScannerModal } from '../../components/ScannerModal';
+import { SecretNotice } from '../../components/SecretNotice';
+import { useServices } from '../../hooks/useServices';
+import type { SourceForm } from './useSourceForm';
+
+function describeServer({ host, useTls, network }: SuggestedServer): string {
+  const parts = [elideMiddle(host, 18, 10), useTls ? 'TLS' : 'Plain'];
+  return (network === 'testnet' ? [...parts, 'Test coins only'] : parts).join(' · ');
+}
+
+/** The ways to fill the server's fields without typing. None of them connects. */
+export function ServerShortcuts({ form }: { readonly form: SourceForm }): ReactElement {
+  const { clipboard } = useServices().device;
+  const [openModal, setOpenModal] = useState<'scanner' | 'suggestions' | null>(null);
+  const closeModal = (): void => setOpenModal(null);
+  const { mode, host } = form.values;
+
+  const suggestions = listSuggestedServers(mode).map((server): SheetAction => ({
+    label: server.name,
+    description: describeServer(server),
+    icon: server.network === 'testnet' ? 'flask-outline' : 'server',
+    isSelected: server.host === host,
+    onPress: () =>
+      form.updateValues({ host: server.host, port: String(server.port), useTls: server.useTls }),
+  }));
+
+  function pasteConnectionString(): void {
+    clipboard.readText().then(form.applyConnectionString, showErrorToast);
+  }
+
+  function applyScannedText(text: string): void {
+    closeModal();
+    form.applyConnectionString(text);
+  }
+
+  return (
+    <>
+      {form.isSecretRejected && <SecretNotice />}
+      {form.connectionStringError !== null && <ErrorNotice error={form.connectionStringError} />}
+      {suggestions.length > 0 && (
+        <Button
+          variant="secondary"
+          icon="format-list-bulleted"
+          label="Choose a public server"
+          onPress={() => setOpenModal('suggestions')}
+        />
+      )}
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon="content-paste"
+          label="Paste"
+          onPress={pasteConnectionString}
+        />
+        <Button
+          variant="secondary"
+          icon="qrcode-scan"
+          label="Scan QR"
+          onPress={() => setOpenModal('scanner')}
+        />
+      </ButtonRow>
+      <ActionSheet
+        isVisible={openModal === 'suggestions'}
+        title="Not contacted until you test or save"
+        actions={suggestions}
+        onClose={closeModal}
+      />
+      <ScannerModal
+        isVisible={openModal === 'scanner'}
+        title="Scan server address"
+        hint="Point the camera at the QR code on your node’s Electrum page."
+        onScanned={applyScannedText}
+        onClose={closeModal}
+      />
+    </>
+  );
+}
