@@ -1,9 +1,9 @@
 const ES_MODULE_PACKAGES = [
+  '@exodus',
   '@noble',
   '@react-native(-[^/]+)?',
   '@react-navigation',
   '@scure',
-  'cborg',
   'd3-[^/]+',
   'micro-packed',
   'react-native(-[^/]+)?',

@@ -2,6 +2,7 @@ import { KEY_DATA_OFFSET } from '../descriptor/extendedKey';
 import { AppError } from '../errors/AppError';
 import { replaceExtendedKeys } from './extendedKeyText';
 import { removeInvisibleCharacters } from './pastedText';
+import { unwrapQrText } from './qr/unwrapQrText';
 import { containsPrivateKey, isBarePrivateKey } from './secrets/privateKeys';
 import { containsRecoveryPhrase, isOnlyWords } from './secrets/recoveryPhrases';
 import { containsSeedQrDigits, isCompactSeedQr } from './secrets/seedQr';
@@ -18,8 +19,7 @@ function decodeJsonEscapes(text: string): string {
     .replace(/\\[nrt]/g, '\n');
 }
 
-/** Recognizes secrets by form, so that a mistyped one is found too. Takes linear time. */
-export function detectSecret(text: string, field: SecretField): boolean {
+function detectPlainSecret(text: string, field: SecretField): boolean {
   // One line of a wrapped public key can look like a private key, so valid ones are masked.
   let hasPrivateKeyData = false;
   const maskedText = replaceExtendedKeys(
@@ -37,6 +37,24 @@ export function detectSecret(text: string, field: SecretField): boolean {
     (field === 'key_text' &&
       (isBarePrivateKey(maskedText) || isOnlyWords(maskedText) || isCompactSeedQr(text)))
   );
+}
+
+/** Looks inside UR, BBQr and pMofN frames. Frames that cannot be decoded reveal nothing. */
+function detectEncodedSecret(text: string, field: SecretField): boolean {
+  try {
+    const payload = unwrapQrText(text);
+    return payload !== text && detectPlainSecret(payload, field);
+  } catch (error) {
+    if (error instanceof AppError) {
+      return error.code === 'secret_rejected';
+    }
+    throw error;
+  }
+}
+
+/** Recognizes secrets by form, so that a mistyped one is found too. Takes linear time. */
+export function detectSecret(text: string, field: SecretField): boolean {
+  return detectPlainSecret(text, field) || detectEncodedSecret(text, field);
 }
 
 export function assertNoSecret(text: string, field: SecretField): void {

@@ -2,6 +2,9 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { decodeBase58Check } from '../../descriptor/base58check';
 
+/** The UR types that hold nothing but a secret. */
+const SECRET_UR = /\bur:(?:crypto-)?(?:seed|bip39|sskr|prvkeys|prvkey-base)\//i;
+
 /** Forms with a distinctive prefix. None needs a valid checksum or its full length. */
 const PREFIXED_SECRETS: readonly RegExp[] = [
   // An extended private key, inside other characters or with its case changed.
@@ -15,8 +18,7 @@ const PREFIXED_SECRETS: readonly RegExp[] = [
   // Silent payment keys, and the descriptor that holds one.
   /\bt?sp(?:scan|spend)1[0-9a-z]{10}/i,
   /\bsp\((?:\[|[0-9A-Za-z]{20})/,
-  // UR types that hold nothing but a secret.
-  /\bur:(?:crypto-)?(?:seed|bip39|sskr|prvkeys|prvkey-base)\//i,
+  SECRET_UR,
   // The secret fields of a wallet file, whose values may be encrypted.
   /"(?:xprv|seed|mnemonic|passphrase|EncryptedSecret)"\s{0,8}:\s{0,8}"[^"]/,
 ];
@@ -53,6 +55,10 @@ function isMiniKey(token: string): boolean {
 
 function isPrivateKeyToken(token: string): boolean {
   return (WIF_WITH_TYPING_ERRORS.test(token) && isRandomMixedCase(token)) || isMiniKey(token);
+}
+
+export function isSecretUr(frame: string): boolean {
+  return SECRET_UR.test(frame);
 }
 
 export function containsPrivateKey(text: string): boolean {

@@ -1,0 +1,74 @@
+import { encodeExtendedPublicKey } from '../../descriptor/extendedKey';
+import { parseKeyExpression, type KeyExpression } from '../../descriptor/keyExpression';
+import { AppError } from '../../errors/AppError';
+import { buildSingleKeyWallets, parsePathField, UNKNOWN_FINGERPRINT } from '../accountKey';
+import type { ExportedWallet } from '../exportedWallet';
+import { listPathReadings, normalizeDescriptorSyntax } from './descriptorText';
+
+/** An optional origin, a word that starts like an extended public key, and an optional suffix. */
+const KEY_EXPRESSION =
+  /(\[[0-9a-z]{1,12}(?:\/[^[\]]{0,200})?\]\s?)?\b([a-z]pub[0-9a-z]{8,}|[LM]tub[0-9a-z]{100,})((?:\n?\/[\dh'*<>;{},/\n]*[\dh'*>}])?)(\)?)/gi;
+const ORIGIN_START = /^\[(?:[0-9a-f]{8}\]|[0-9a-z]+\/)/i;
+const DERIVATION_PATH = /\bm(?:\/\d{1,10}[h']?){1,8}/gi;
+
+interface FoundKey {
+  readonly expression: KeyExpression;
+  readonly keyText: string;
+}
+
+/** Returns the path that the text states next to the key, as in "Derivation: m/84'/0'/0'". */
+function findStatedPath(paths: readonly string[], { key }: KeyExpression): number[] | null {
+  const [pathText, otherPathText] = new Set(paths);
+  const path = otherPathText === undefined ? parsePathField(pathText) : null;
+  return path?.length === key.depth && path[key.depth - 1] === key.childNumber ? path : null;
+}
+
+function findKeys(text: string): FoundKey[] {
+  return Array.from(text.matchAll(KEY_EXPRESSION), match => {
+    const [, bracketedText = '', keyText = '', suffix = '', closingParenthesis] = match;
+    if (closingParenthesis && (suffix !== '' || ORIGIN_START.test(bracketedText))) {
+      throw new AppError('descriptor_invalid', 'descriptor has no opening function');
+    }
+    // Other text in square brackets is a label.
+    const originText = ORIGIN_START.test(bracketedText) ? bracketedText : '';
+    const expressionText = (originText + keyText + suffix).replace(/\s/g, '');
+    return { expression: parseKeyExpression(normalizeDescriptorSyntax(expressionText)), keyText };
+  });
+}
+
+/** An export may show a key twice, and as both xpub and zpub. The prefix with a type is kept. */
+function removeDuplicateKeys(keys: readonly FoundKey[]): FoundKey[] {
+  const keysByText = new Map(keys.map(found => [found.keyText, found]));
+  const typedKeys = keys.filter(({ expression }) => expression.key.prefixScript !== null);
+  for (const { expression } of typedKeys) {
+    keysByText.delete(encodeExtendedPublicKey(expression.key));
+  }
+  return [...keysByText.values()];
+}
+
+function buildWallets({ expression, keyText }: FoundKey): ExportedWallet[] {
+  const isBare = expression.origin === null && expression.steps === null;
+  return buildSingleKeyWallets(expression).flatMap(({ descriptor }) =>
+    isBare ? [{ descriptor, bareKey: keyText }] : listPathReadings(descriptor),
+  );
+}
+
+function withStatedPath(found: FoundKey, text: string): FoundKey {
+  const path = findStatedPath(text.match(DERIVATION_PATH) ?? [], found.expression);
+  const origin = found.expression.origin ?? (path && { fingerprint: UNKNOWN_FINGERPRINT, path });
+  return { ...found, expression: { ...found.expression, origin } };
+}
+
+function isSingleSignatureKey({ expression }: FoundKey): boolean {
+  const { prefixScript } = expression.key;
+  return prefixScript === 'p2wpkh' || prefixScript === 'p2sh-p2wpkh';
+}
+
+/** Reads a bare extended public key or `[fingerprint/path]key`, with any label around it. */
+export function parseKeyText(text: string): ExportedWallet[] {
+  const keys = removeDuplicateKeys(findKeys(text));
+  if (keys.length > 1 && !keys.every(isSingleSignatureKey)) {
+    throw new AppError('multisig_policy_missing', `text has ${keys.length} keys and no policy`);
+  }
+  return keys.flatMap(key => buildWallets(keys.length === 1 ? withStatedPath(key, text) : key));
+}

@@ -1,0 +1,63 @@
+import { buildMultisigDescriptor } from '../../descriptor/buildDescriptor';
+import type { KeyExpression } from '../../descriptor/keyExpression';
+import type { MultisigWrapper } from '../../descriptor/types';
+import { AppError } from '../../errors/AppError';
+import { parseAccountKey } from '../accountKey';
+import type { ExportedWallet } from '../exportedWallet';
+import { assertKeyCount, parseMultisigWrapper } from './multisigFields';
+
+const POLICY_LINE = /^policy ?: ?(\d{1,3})[^\d\n]{1,5}(\d{1,3})\b/im;
+const NAME_LINE = /^name ?: ?(.+)$/im;
+const FORMAT_LINE = /^format ?: ?([^#\n]*)/im;
+/** BlueWallet states each cosigner's path in a comment. */
+const DERIVATION_LINE = /^(?:# ?)?derivation ?: ?([^#]*)/i;
+const KEY_LINE = /^(?:([0-9a-f]{8}) ?: ?)?([a-z]pub[0-9a-z]{8,})/i;
+/** A script type outside a comment and the name is what remains of a damaged "Format" line. */
+const DAMAGED_FORMAT_LINE = /^(?!#|name).*\bp2w?sh\b/im;
+
+function parseKeys(text: string): KeyExpression[] {
+  const keys: KeyExpression[] = [];
+  let path: string | undefined;
+  // Wrapping can move a key to the line after its fingerprint.
+  for (const line of text.replace(/^([0-9a-f]{8} ?:)\n/gim, '$1').split('\n')) {
+    path = DERIVATION_LINE.exec(line)?.[1] ?? path;
+    const [, fingerprint, key] = KEY_LINE.exec(line) ?? [];
+    if (key !== undefined) {
+      keys.push(parseAccountKey({ key, fingerprint, path }));
+    }
+  }
+  return keys;
+}
+
+/** Without a "Format" line the file means P2SH. A Ypub or Zpub contradicts that, so both count. */
+function listWrappers(text: string, keys: readonly KeyExpression[]): MultisigWrapper[] {
+  const [, format] = FORMAT_LINE.exec(text) ?? [];
+  if (format !== undefined) {
+    return [parseMultisigWrapper(format)];
+  }
+  if (DAMAGED_FORMAT_LINE.test(text)) {
+    throw new AppError(
+      'export_incomplete',
+      'script type must be on a line that starts with Format',
+    );
+  }
+  const prefixScript = keys[0]?.key.prefixScript;
+  return prefixScript === 'wsh' || prefixScript === 'sh-wsh' ? [prefixScript, 'sh'] : ['sh'];
+}
+
+/** Reads Coldcard's multisig setup file, which Passport, Keystone and BlueWallet write too. */
+export function parseMultisigText(text: string): ExportedWallet[] {
+  const [, threshold, keyCount] = POLICY_LINE.exec(text) ?? [];
+  const keys = threshold === undefined ? [] : parseKeys(text);
+  if (keys.length === 0) {
+    return [];
+  }
+  assertKeyCount(keys.length, Number(keyCount));
+  return listWrappers(text, keys).map(wrapper => ({
+    descriptor: buildMultisigDescriptor(
+      { wrapper, threshold: Number(threshold), isSorted: true },
+      keys,
+    ),
+    name: NAME_LINE.exec(text)?.[1],
+  }));
+}

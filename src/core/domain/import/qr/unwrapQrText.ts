@@ -1,0 +1,37 @@
+import { AppError } from '../../errors/AppError';
+import { assertTextSize } from '../limits';
+import { normalizePastedText } from '../pastedText';
+import { createFrameReader } from './createFrameReader';
+
+const FRAME_START =
+  /\bur:[a-z0-9-]{1,40}\/|\bB\$[H2Z][A-Z][0-9A-Z]{4}|^\ufeff?p\d{1,4}of\d{1,4} /gim;
+/** The most parts that a BBQr can have. */
+const MAX_FRAME_COUNT = 1295;
+
+/** Undoes wrapping. A UR or BBQr frame also ends at the first space or quote. */
+function cleanFrame(text: string): string {
+  const frame = text.replace(/\n/g, '');
+  return /^p/i.test(frame) ? frame : frame.replace(/[ "'`,].*/, '');
+}
+
+/** Returns the payload of QR frames that were pasted as text, or `text` itself when it has none. */
+export function unwrapQrText(text: string): string {
+  if (text.search(FRAME_START) === -1) {
+    return text;
+  }
+  assertTextSize(text);
+  const normalizedText = normalizePastedText(text);
+  const offsets = Array.from(normalizedText.matchAll(FRAME_START), match => match.index);
+  if (offsets.length > MAX_FRAME_COUNT) {
+    throw new AppError('import_too_large', `text must have at most ${MAX_FRAME_COUNT} QR frames`);
+  }
+  const readFrame = createFrameReader();
+  for (const [frameIndex, offset] of offsets.entries()) {
+    const result = readFrame(cleanFrame(normalizedText.slice(offset, offsets[frameIndex + 1])));
+    if (result.status === 'complete') {
+      assertTextSize(result.text);
+      return result.text;
+    }
+  }
+  throw new AppError('qr_incomplete', `${offsets.length} QR frames do not complete a message`);
+}
