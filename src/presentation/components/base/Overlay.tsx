@@ -44,8 +44,6 @@ export function Overlay({
       backdropOpacity={isDark ? 0.72 : 0.4}
       deviceWidth={frame.width}
       deviceHeight={frame.height}
-      statusBarTranslucent
-      navigationBarTranslucent
       useNativeDriver
       onBackButtonPress={onClose}
       onBackdropPress={onClose}

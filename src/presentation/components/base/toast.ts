@@ -1,6 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { describeError } from '../../errors/describeError';
+import type { ErrorText } from '../../errors/errorText';
 
 const CONFIRMATION_DURATION_MS = 2500;
 const ERROR_DURATION_MS = 6000;
@@ -11,9 +12,12 @@ export function showToast(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Shows the sentences of `describeError` for a caught value. */
-export function showErrorToast(error: unknown): void {
-  const { message, advice } = describeError(error);
+export function showErrorText({ message, advice }: ErrorText): void {
   Toast.show({ type: 'error', text1: message, text2: advice, visibilityTime: ERROR_DURATION_MS });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Shows the sentences of `describeError` for a caught value. */
+export function showErrorToast(error: unknown): void {
+  showErrorText(describeError(error));
 }
