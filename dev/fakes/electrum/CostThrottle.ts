@@ -32,7 +32,7 @@ export class CostThrottle {
   private cost = 0;
   private lastDecayAtMs = Date.now();
   private readonly queue: QueuedRequest[] = [];
-  private readonly timers = new Set<NodeJS.Timeout>();
+  private readonly timers = new Set<ReturnType<typeof setTimeout>>();
 
   /** Calls `handle` at once while the cost is below the soft limit. */
   scheduleRequest(handle: QueuedRequest['handle']): void {

@@ -27,7 +27,7 @@ interface OutputLine {
 export class ResponseWriter {
   private unorderedResponses: OutputLine[] = [];
   private bufferedLines: OutputLine[] = [];
-  private bufferTimer: NodeJS.Timeout | undefined;
+  private bufferTimer: ReturnType<typeof setTimeout> | undefined;
   private lastFlushAtMs = 0;
   private flushedByteCount = 0;
   private lastWrite: Promise<void> = Promise.resolve();

@@ -1,0 +1,13 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+/** Returns the path of a new directory that is removed when the process exits or is interrupted. */
+export function createTemporaryDirectory(namePrefix: string): string {
+  const directory = mkdtempSync(join(tmpdir(), namePrefix));
+  process.on('exit', () => rmSync(directory, { recursive: true, force: true }));
+  // The default handlers of these signals end the process without an "exit" event.
+  process.on('SIGINT', () => process.exit(130));
+  process.on('SIGTERM', () => process.exit(143));
+  return directory;
+}

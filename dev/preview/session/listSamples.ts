@@ -1,0 +1,25 @@
+import { UR, UREncoder } from '@ngraveio/bc-ur';
+import { BIP84_XPUB, BIP84_ZPUB } from '../../fakes/sampleKeys';
+import type { Sample } from '../bridge/protocol';
+import { SAMPLE_WALLETS } from './sampleHistory';
+
+const FRAGMENT_BYTE_COUNT = 40;
+
+/** The sample wallets come first, because only they have history on the preview's chain. */
+export function listSamples(): Sample[] {
+  const { savings, spending, coldStorage } = SAMPLE_WALLETS;
+  return [
+    createSample('Savings (zpub)', savings.extendedKey),
+    createSample('Savings (bare xpub)', savings.bareKey),
+    createSample('Spending (taproot descriptor)', spending.descriptor),
+    createSample('Cold storage (2-of-3 descriptor)', coldStorage.descriptor),
+    createSample('An address of Savings', savings.getAddress('receive', 3)),
+    createSample('BIP-84 test vector (zpub)', BIP84_ZPUB),
+    createSample('BIP-84 test vector (bare xpub)', BIP84_XPUB),
+  ];
+}
+
+function createSample(name: string, text: string): Sample {
+  const encoder = new UREncoder(UR.fromBuffer(Buffer.from(text)), FRAGMENT_BYTE_COUNT);
+  return { name, text, animatedFrames: encoder.encodeWhole() };
+}
