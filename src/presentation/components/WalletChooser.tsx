@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { DescriptorPreview } from '../../core/application/import/ImportService';
 import type { Tone } from '../../shared/theme/colors';
 import { SPACING } from '../../shared/theme/layout';
-import { useHistoryCheck, type HistoryCheck, type HistoryStatus } from '../hooks/useHistoryCheck';
+import {
+  useHistoryCheck,
+  type HistoryCheck,
+  type HistoryStatus,
+  type HistoryTarget,
+} from '../hooks/useHistoryCheck';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useSource } from '../hooks/useSource';
 import { Badge } from './base/Badge';
@@ -23,26 +27,20 @@ const HISTORY_BADGES: Record<HistoryStatus, { label: string; tone: Tone; icon: I
   none: { label: 'No history', tone: 'secondary', icon: 'minus' },
 };
 
-export interface WalletOption extends DescriptorPreview {
+export interface WalletOption extends HistoryTarget {
   readonly title: string;
   readonly description?: string;
-  /** The number of addresses per chain that a history check may ask about. */
-  readonly gapLimit: number;
+  readonly isSelected: boolean;
+  readonly onSelect: () => void;
 }
 
 interface WalletChooserProps {
   readonly options: readonly WalletOption[];
-  readonly selectedIndex: number | null;
-  readonly onSelect: (index: number) => void;
 }
 
 /** Lets the user pick a wallet by its first address, or by asking the source which has history. */
-export function WalletChooser({
-  options,
-  selectedIndex,
-  onSelect,
-}: WalletChooserProps): ReactElement {
-  const check = useHistoryCheck(options, index => options[index].gapLimit);
+export function WalletChooser({ options }: WalletChooserProps): ReactElement {
+  const check = useHistoryCheck(options);
   const isEveryOptionUnused = options.every(
     ({ duplicateLabel }, index) => duplicateLabel !== null || check.statuses[index] === 'none',
   );
@@ -58,7 +56,8 @@ export function WalletChooser({
         />
       )}
       <View accessibilityRole="radiogroup" style={styles.options}>
-        {options.map(({ title, description, duplicateLabel, receiveAddresses }, index) => {
+        {options.map((option, index) => {
+          const { title, description, duplicateLabel, receiveAddresses } = option;
           const [{ address }] = receiveAddresses;
           const status = check.statuses[index];
           return duplicateLabel === null ? (
@@ -66,8 +65,8 @@ export function WalletChooser({
               key={index}
               title={title}
               description={description}
-              isSelected={index === selectedIndex}
-              onPress={() => onSelect(index)}
+              isSelected={option.isSelected}
+              onPress={option.onSelect}
             >
               <GroupedAddress address={address} />
               {status !== undefined && <Badge {...HISTORY_BADGES[status]} style={styles.badge} />}

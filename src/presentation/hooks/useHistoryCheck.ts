@@ -6,8 +6,13 @@ import { useServices } from './useServices';
 
 export type HistoryStatus = 'checking' | 'found' | 'none';
 
+export interface HistoryTarget extends DescriptorPreview {
+  /** The number of addresses per chain that the check may ask about. */
+  readonly gapLimit: number;
+}
+
 export interface HistoryCheck {
-  /** By index in `previews`. A wallet that was not checked has no entry. */
+  /** By index in `targets`. A wallet that was not checked has no entry. */
   readonly statuses: Readonly<Record<number, HistoryStatus>>;
   readonly isChecking: boolean;
   readonly error: ErrorText | null;
@@ -16,10 +21,7 @@ export interface HistoryCheck {
 }
 
 /** Checks the wallets that are not stored yet, in order. It stops at an error or on unmount. */
-export function useHistoryCheck(
-  previews: readonly DescriptorPreview[],
-  getGapLimit: (previewIndex: number) => number,
-): HistoryCheck {
+export function useHistoryCheck(targets: readonly HistoryTarget[]): HistoryCheck {
   const { walletImport } = useServices();
   const abortController = useRef<AbortController | null>(null);
   const [results, setResults] = useState<Record<number, HistoryStatus>>({});
@@ -40,10 +42,10 @@ export function useHistoryCheck(
     setResults({});
     setError(null);
     try {
-      for (const [index, { descriptor, duplicateLabel }] of previews.entries()) {
+      for (const [index, { descriptor, duplicateLabel, gapLimit }] of targets.entries()) {
         if (duplicateLabel === null) {
           setCheckingIndex(index);
-          const isUsed = await walletImport.checkHistory(descriptor, getGapLimit(index), signal);
+          const isUsed = await walletImport.checkHistory(descriptor, gapLimit, signal);
           setResults(previous => ({ ...previous, [index]: isUsed ? 'found' : 'none' }));
         }
       }

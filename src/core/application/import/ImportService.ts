@@ -19,14 +19,15 @@ import type { WalletRepository } from '../ports/walletRepository';
 import type { ConnectionPool } from '../sync/ConnectionPool';
 import type { TaskScheduler } from '../TaskScheduler';
 
-const PREVIEW_ADDRESS_COUNT = 3;
 /** Addresses requested at a time, so that a check stops revealing them once it finds history. */
 const HISTORY_BATCH_SIZE = 20;
 
+/** The receive addresses at indexes 0, 1 and 2. */
+type PreviewAddresses = readonly [DerivedAddress, DerivedAddress, DerivedAddress];
+
 export interface DescriptorPreview {
   readonly descriptor: Descriptor;
-  /** The first three. */
-  readonly receiveAddresses: readonly DerivedAddress[];
+  readonly receiveAddresses: PreviewAddresses;
   /** The label of the stored wallet that this one would duplicate. */
   readonly duplicateLabel: string | null;
 }
@@ -117,8 +118,11 @@ export class ImportService {
     });
   }
 
-  private derivePreviewAddresses(descriptor: Descriptor): Promise<DerivedAddress[]> {
-    return this.deriveRange(createAddressDeriver(descriptor, 'receive'), 0, PREVIEW_ADDRESS_COUNT);
+  private derivePreviewAddresses(descriptor: Descriptor): Promise<PreviewAddresses> {
+    return this.dependencies.scheduler.run(() => {
+      const deriveAddress = createAddressDeriver(descriptor, 'receive');
+      return [deriveAddress(0), deriveAddress(1), deriveAddress(2)];
+    });
   }
 
   private deriveRange(
@@ -135,7 +139,7 @@ export class ImportService {
 }
 
 function assertSomeCandidateIsNew(candidates: readonly CandidatePreview[]): void {
-  const label = candidates[0].duplicateLabel;
+  const label = candidates[0]?.duplicateLabel ?? null;
   if (label !== null && candidates.every(candidate => candidate.duplicateLabel !== null)) {
     throw new AppError('wallet_duplicate', 'every candidate duplicates a stored wallet', { label });
   }

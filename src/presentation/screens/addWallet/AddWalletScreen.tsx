@@ -57,7 +57,7 @@ export function AddWalletScreen({ navigation, route }: ScreenProps<'AddWallet'>)
   }
 
   function startReview(keyText: string, preview: ImportPreview): void {
-    const candidate = preview.choice === 'none' ? preview.candidates[0] : null;
+    const candidate = preview.choice === 'none' ? (preview.candidates[0] ?? null) : null;
     showReview({ keyText, preview, candidate });
   }
 

@@ -59,11 +59,13 @@ export function ChoiceStep({
   onChoose,
   onEdit,
 }: ChoiceStepProps): ReactElement {
-  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const [selected, setSelected] = useState<CandidatePreview | null>(null);
   const options = candidates.map(candidate => ({
     ...candidate,
     ...describeCandidate(candidate, choice),
     gapLimit: selectGapLimit(candidate, chosenGapLimit),
+    isSelected: candidate === selected,
+    onSelect: () => setSelected(candidate),
   }));
 
   return (
@@ -74,14 +76,14 @@ export function ChoiceStep({
           <Button variant="plain" label="Edit" onPress={onEdit} />
           <Button
             label="Continue"
-            isDisabled={selectedIndex === null}
-            onPress={() => selectedIndex !== null && onChoose(candidates[selectedIndex])}
+            isDisabled={selected === null}
+            onPress={() => selected !== null && onChoose(selected)}
           />
         </BottomActionBar>
       }
     >
       {choice !== 'none' && <Introduction {...INTRODUCTIONS[choice]} />}
-      <WalletChooser options={options} selectedIndex={selectedIndex} onSelect={setSelectedIndex} />
+      <WalletChooser options={options} />
     </Screen>
   );
 }

@@ -74,11 +74,9 @@ export function ScriptTypeCheckScreen({
             title: SCRIPT_TYPE_NAMES[preview.scriptType],
             description: preview.scriptType === wallet.scriptType ? 'Watched now' : undefined,
             gapLimit: wallet.gapLimit,
+            isSelected: preview.scriptType === (newScriptType ?? wallet.scriptType),
+            onSelect: () => setNewScriptType(preview.scriptType),
           }))}
-          selectedIndex={previews.findIndex(
-            ({ scriptType }) => scriptType === (newScriptType ?? wallet.scriptType),
-          )}
-          onSelect={index => setNewScriptType(previews[index].scriptType)}
         />
       )}
     </Screen>
