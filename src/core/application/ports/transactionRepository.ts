@@ -10,6 +10,8 @@ import type { TransactionListItem } from './activityQueries';
 /** An input or an output. For an input, `script` and `valueSats` are null while unknown. */
 export interface TransactionEntry {
   readonly index: number;
+  /** The output that an input spends. */
+  readonly outpoint?: Outpoint;
   readonly script: string | null;
   readonly valueSats: number | null;
   readonly ownAddress: string | null;

@@ -25,7 +25,7 @@ export interface FlowGroup<Entry> {
 }
 
 export interface FlowBand {
-  readonly kind: 'mine' | 'foreign' | 'unknown' | 'fee';
+  readonly kind: 'mine' | 'foreign' | 'unknown' | 'mined' | 'fee';
   readonly thickness: number;
   /** The top of the band at the drawing's edge, and where inputs meet outputs. */
   readonly edgeY: number;
@@ -56,7 +56,7 @@ export function foldFlowEntries<Entry extends FlowEntry>(
 
 /**
  * Inputs of unknown value share equally what the outputs need beyond the known inputs. A fee
- * above 0 is the last output band.
+ * above 0 is the last output band. A coinbase has no inputs, and gets one band of new coins.
  */
 export function layOutFlow(
   inputs: readonly FlowGroup<unknown>[],
@@ -66,7 +66,9 @@ export function layOutFlow(
 ): FlowLayout {
   const fee: WeightedBand[] = feeSats ? [{ kind: 'fee', weight: feeSats }] : [];
   const weightedOutputs = [...weighGroups(outputs, 0), ...fee];
-  const weightedInputs = weighGroups(inputs, sumWeights(weightedOutputs));
+  const totalSats = sumWeights(weightedOutputs);
+  const weightedInputs: WeightedBand[] =
+    inputs.length === 0 ? [{ kind: 'mined', weight: totalSats }] : weighGroups(inputs, totalSats);
   return {
     inputs: stackBands(weightedInputs, height),
     outputs: stackBands(weightedOutputs, height),

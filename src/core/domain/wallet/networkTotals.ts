@@ -4,6 +4,9 @@ import type { Balance, Wallet } from './types';
 export interface NetworkTotal extends Balance {
   readonly network: Network;
   readonly walletIds: readonly string[];
+  /** Wallets that have never synced, whose balances are unknown and not included. */
+  readonly unsyncedCount: number;
+  readonly transactionCount: number;
 }
 
 export interface NetworkTotals {
@@ -27,13 +30,21 @@ export function computeNetworkTotals(wallets: readonly Wallet[]): NetworkTotals 
 
 function sumBalances(allWallets: readonly Wallet[], network: Network): NetworkTotal {
   const wallets = allWallets.filter(wallet => wallet.network === network);
-  const sumField = (field: keyof Balance): number =>
+  const sumField = (field: keyof Balance | 'transactionCount'): number =>
     wallets.reduce((total, wallet) => total + wallet[field], 0);
   return {
     network,
     walletIds: wallets.map(wallet => wallet.id),
+    unsyncedCount: wallets.filter(wallet => wallet.lastSyncAt === null).length,
+    transactionCount: sumField('transactionCount'),
     confirmedSats: sumField('confirmedSats'),
     pendingSats: sumField('pendingSats'),
     pendingChangeSats: sumField('pendingChangeSats'),
   };
+}
+
+/** A total is only as recent as its oldest part. Returns null when no wallet has synced. */
+export function findOldestSyncTime(wallets: readonly Wallet[]): number | null {
+  const syncTimes = wallets.flatMap(wallet => wallet.lastSyncAt ?? []);
+  return syncTimes.length === 0 ? null : Math.min(...syncTimes);
 }

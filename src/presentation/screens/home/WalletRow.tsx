@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { Wallet } from '../../../core/domain/wallet/types';
+import { Amount } from '../../components/base/Amount';
+import { IconTile } from '../../components/base/IconTile';
+import { ListRow } from '../../components/base/ListRow';
+import { ProgressRing } from '../../components/base/ProgressRing';
+import { Text } from '../../components/base/Text';
+import { RowLine } from '../../components/RowLine';
+import { describeErrorRecord } from '../../errors/describeError';
+import { useAmountFormatter } from '../../hooks/useAmountFormatter';
+import { useNow } from '../../hooks/useNow';
+import { useSyncProgress } from '../../hooks/useSyncProgress';
+import { computeSyncFraction, describeLastSync, describeSyncProgress } from '../../text/syncTexts';
+import { describeWalletType } from '../../text/walletTexts';
+
+export function WalletRow({ wallet }: { readonly wallet: Wallet }): ReactElement {
+  const navigation = useNavigation();
+  const { formatAmount } = useAmountFormatter();
+  const { network, pendingSats } = wallet;
+  const error = wallet.syncState === 'error' ? wallet.syncError : null;
+  const walletIcon = wallet.scriptType === 'multi' ? 'vector-triangle' : 'wallet-outline';
+
+  return (
+    <ListRow
+      leading={error ? <IconTile icon="alert" tone="high" /> : <IconTile icon={walletIcon} />}
+      title={
+        <RowLine
+          start={
+            <Text variant="bodyStrong" numberOfLines={2}>
+              {wallet.label}
+            </Text>
+          }
+          end={
+            wallet.lastSyncAt !== null && <Amount sats={wallet.confirmedSats} network={network} />
+          }
+        />
+      }
+      subtitle={
+        <RowLine
+          minimumStartWidth={90}
+          start={
+            <Text variant="caption" tone="secondary">
+              {describeWalletType(wallet)}
+            </Text>
+          }
+          end={<SyncStatus wallet={wallet} />}
+        />
+      }
+      onPress={() => navigation.navigate('WalletDetail', { walletId: wallet.id })}
+    >
+      {pendingSats > 0 && (
+        <Text variant="caption" tone="accent">
+          {`${formatAmount(pendingSats, network)} pending`}
+        </Text>
+      )}
+      {error && (
+        <Text variant="caption" tone="high">
+          {describeErrorRecord(error).message}
+        </Text>
+      )}
+    </ListRow>
+  );
+}
+
+function SyncStatus({ wallet }: { readonly wallet: Wallet }): ReactElement {
+  const progress = useSyncProgress(wallet.id);
+  const nowMs = useNow();
+  if (progress === null) {
+    return (
+      <Text variant="caption" tone="secondary">
+        {describeLastSync(wallet.lastSyncAt, nowMs)}
+      </Text>
+    );
+  }
+  return (
+    <>
+      <ProgressRing fraction={computeSyncFraction(progress)} />
+      <Text variant="caption" tone="accent">
+        {describeSyncProgress(progress)}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { TransactionEntry } from '../../../core/application/ports/transactionRepository';
+import { encodeAddress } from '../../../core/domain/descriptor/addressEncoding';
+import type { Network } from '../../../core/domain/descriptor/types';
+import { elideAddress, elideOutpoint } from '../../../shared/format/identifier';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../shared/theme/layout';
+import { Amount } from '../../components/base/Amount';
+import { Badge } from '../../components/base/Badge';
+import { Text } from '../../components/base/Text';
+import { Touchable } from '../../components/base/Touchable';
+import { WrapRow } from '../../components/base/WrapRow';
+import { useCopyToClipboard } from '../../hooks/useCopyToClipboard';
+
+const OP_RETURN = '6a';
+
+interface EntryRowProps {
+  readonly entry: TransactionEntry;
+  readonly walletId: string;
+  readonly network: Network;
+  readonly showsIndex?: boolean;
+}
+
+/** An input or output. A tap opens the wallet's own address, and copies any other. */
+export const EntryRow = memo(function EntryRowContent({
+  entry,
+  walletId,
+  network,
+  showsIndex = false,
+}: EntryRowProps): ReactElement {
+  const navigation = useNavigation();
+  const copyToClipboard = useCopyToClipboard();
+  const { ownAddress, script, peerLabel } = entry;
+  const address = ownAddress ?? (script === null ? null : encodeAddress(script, network));
+
+  function handlePress(pressedAddress: string): void {
+    if (ownAddress === null) {
+      copyToClipboard(pressedAddress, 'Address');
+    } else {
+      navigation.navigate('AddressDetail', { walletId, address: ownAddress });
+    }
+  }
+
+  return (
+    <EntryLine
+      isMine={ownAddress !== null}
+      valueSats={entry.valueSats}
+      network={network}
+      onPress={address === null ? undefined : () => handlePress(address)}
+    >
+      {showsIndex && (
+        <Text variant="monoSmall" tone="secondary">
+          {`#${entry.index}`}
+        </Text>
+      )}
+      <Text variant="mono" tone={address === null ? 'secondary' : 'primary'}>
+        {address === null ? describeEntryWithoutAddress(entry) : elideAddress(address)}
+      </Text>
+      {ownAddress === null && peerLabel !== null && <Badge label={peerLabel} tone="info" />}
+    </EntryLine>
+  );
+});
+
+function describeEntryWithoutAddress({ script, outpoint }: TransactionEntry): string {
+  if (script === null && outpoint) {
+    return elideOutpoint(outpoint.txid, outpoint.vout);
+  }
+  return script?.startsWith(OP_RETURN) ? 'OP_RETURN data' : 'No address';
+}
+
+interface EntryLineProps {
+  readonly isMine: boolean;
+  readonly valueSats: number | null;
+  readonly network: Network;
+  readonly onPress: (() => void) | undefined;
+  readonly children: ReactNode;
+}
+
+export function EntryLine({
+  isMine,
+  valueSats,
+  network,
+  onPress,
+  children,
+}: EntryLineProps): ReactElement {
+  const content = (
+    <>
+      <WrapRow style={styles.name}>
+        {children}
+        {isMine && <Badge label="Mine" tone="accent" />}
+      </WrapRow>
+      {valueSats === null ? (
+        <Text variant="caption" tone="secondary">
+          Unknown
+        </Text>
+      ) : (
+        <View>
+          <Amount variant="caption" sats={valueSats} network={network} showsUnit={false} />
+        </View>
+      )}
+    </>
+  );
+  return onPress ? (
+    <Touchable feedback="highlight" onPress={onPress} style={styles.line}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible style={styles.line}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+  },
+  name: { flex: 1, rowGap: 2 },
+});

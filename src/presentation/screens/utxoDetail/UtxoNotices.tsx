@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { UtxoDetail } from '../../../core/application/ports/utxoQueries';
+import { Notice } from '../../components/base/Notice';
+import { UTXO_FLAG_ICONS } from '../../components/UtxoRow';
+import { describeImmaturity } from '../../text/transactionTexts';
+
+export function UtxoNotices({ utxo }: { readonly utxo: UtxoDetail }): ReactElement {
+  const navigation = useNavigation();
+  const { walletId, spenderTxid } = utxo;
+
+  if (spenderTxid !== null) {
+    const openSpender = (): void =>
+      navigation.navigate('TransactionDetail', { walletId, txid: spenderTxid });
+    return (
+      <Notice
+        tone="secondary"
+        icon="arrow-top-right"
+        title="This output has been spent"
+        message="It no longer counts in the balance. Its note is kept."
+        actions={[{ label: 'Show the transaction that spent it', onPress: openSpender }]}
+      />
+    );
+  }
+  return (
+    <>
+      {utxo.isImmature && (
+        <Notice
+          icon="timer-sand"
+          title="Not spendable yet"
+          message={describeImmaturity(utxo.confirmationCount)}
+        />
+      )}
+      {utxo.isReused && (
+        <Notice
+          tone="warn"
+          icon={UTXO_FLAG_ICONS.reused}
+          title="On a reused address"
+          message="Anyone can link this UTXO to the other payments that its address received."
+        />
+      )}
+    </>
+  );
+}

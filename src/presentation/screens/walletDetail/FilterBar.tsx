@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../../shared/theme/layout';
+import { Chip } from '../../components/base/Chip';
+import type { SegmentOption } from '../../components/base/SegmentedControl';
+
+interface FilterBarProps<Value> {
+  readonly options: readonly SegmentOption<Value>[];
+  readonly value: Value;
+  readonly onChange: (value: Value) => void;
+  /** Drawn at the end of the bar. */
+  readonly children?: ReactNode;
+}
+
+export function FilterBar<Value>({
+  options,
+  value,
+  onChange,
+  children,
+}: FilterBarProps<Value>): ReactElement {
+  return (
+    <View style={styles.bar}>
+      <View style={styles.chips}>
+        {options.map(option => (
+          <Chip
+            key={option.label}
+            label={option.label}
+            accessibilityLabel={`Show ${option.label.toLowerCase()}`}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The chips' touch targets already add space above them.
+  bar: { flexDirection: 'row', alignItems: 'center', marginTop: -SPACING.sm },
+  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+});

@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { UtxoListItem } from '../../../core/application/ports/utxoQueries';
+import type { UtxoTile } from '../../../core/domain/charts/utxoMap';
+import type { Network } from '../../../core/domain/descriptor/types';
+import { formatCount, formatInteger } from '../../../shared/format/number';
+import { applyOpacity, BRAND_AMBER, type Tone } from '../../../shared/theme/colors';
+import { Icon } from '../../components/base/Icon';
+import { Text } from '../../components/base/Text';
+import { Touchable } from '../../components/base/Touchable';
+import { UTXO_FLAG_ICONS } from '../../components/UtxoRow';
+import { useAmountFormatter } from '../../hooks/useAmountFormatter';
+import { useTheme } from '../../hooks/useTheme';
+
+const PADDING = 6;
+const CHARACTER_WIDTH = 7.2;
+const LINE_HEIGHT = 16;
+const FILL_OPACITY = 0.18;
+
+type Tile = UtxoTile<UtxoListItem>;
+
+interface UtxoMapTileProps {
+  readonly tile: Tile;
+  readonly totalSats: number;
+  readonly network: Network;
+  readonly onPress: () => void;
+}
+
+export function UtxoMapTile({ tile, totalSats, network, onPress }: UtxoMapTileProps): ReactElement {
+  const { tones } = useTheme();
+  const { formatAmount } = useAmountFormatter();
+  const { x, y, width, height, utxo, valueSats, reusedCount, dustCount } = tile;
+  const tone = selectTone(tile);
+  const fill = applyOpacity(tone === 'accent' ? BRAND_AMBER : tones[tone], FILL_OPACITY);
+
+  const amount = formatAmount(valueSats, network, { showsUnit: false });
+  const candidates = utxo
+    ? [amount, formatShare(valueSats, totalSats)]
+    : [formatCount(tile.utxoCount, 'small UTXO'), amount, `+${formatInteger(tile.utxoCount)}`];
+  const lines = selectFittingLines(candidates, tile);
+
+  return (
+    <Touchable
+      accessibilityLabel={describeTile(tile, formatAmount(valueSats, network))}
+      onPress={onPress}
+      style={[styles.tile, { left: x, top: y, width, height, backgroundColor: fill }]}
+    >
+      {lines.map((line, lineIndex) => (
+        // The tile's size is fixed. The list below has the same values at the user's text size.
+        <Text
+          key={line}
+          variant="badge"
+          tone={lineIndex === 0 ? tone : 'secondary'}
+          allowFontScaling={false}
+        >
+          {line}
+        </Text>
+      ))}
+      <View style={styles.flags}>
+        {reusedCount > 0 && <Icon name={UTXO_FLAG_ICONS.reused} size={13} tone="warn" />}
+        {dustCount > 0 && <Icon name={UTXO_FLAG_ICONS.dust} size={13} tone="high" />}
+      </View>
+    </Touchable>
+  );
+}
+
+function selectTone({ utxo }: Tile): Tone {
+  if (utxo === null) {
+    return 'secondary';
+  }
+  if (utxo.isDust) {
+    return 'high';
+  }
+  return utxo.isReused ? 'warn' : 'accent';
+}
+
+function formatShare(valueSats: number, totalSats: number): string {
+  const percent = (100 * valueSats) / Math.max(totalSats, 1);
+  return percent < 1 ? '<1%' : `${Math.round(percent)}%`;
+}
+
+/** Returns the first two of `candidates` that fit unclipped, or one in a low tile. */
+function selectFittingLines(candidates: readonly string[], { width, height }: Tile): string[] {
+  const lineCount = Math.min(2, Math.floor((height - PADDING) / LINE_HEIGHT));
+  return candidates
+    .filter(text => text.length * CHARACTER_WIDTH <= width - PADDING)
+    .slice(0, Math.max(0, lineCount));
+}
+
+function describeTile({ utxo, utxoCount, reusedCount, dustCount }: Tile, amount: string): string {
+  const parts = utxo
+    ? [`UTXO of ${amount}`, utxo.isReused && 'on a reused address', utxo.isDust && 'dust']
+    : [
+        `${formatCount(utxoCount, 'small UTXO')} of ${amount} in total`,
+        reusedCount > 0 && `${formatInteger(reusedCount)} on reused addresses`,
+        dustCount > 0 && `${formatInteger(dustCount)} dust`,
+      ];
+  return parts.filter(Boolean).join(', ');
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    position: 'absolute',
+    paddingLeft: PADDING,
+    paddingTop: PADDING - 1,
+    borderRadius: 8,
+    overflow: 'hidden',
+  },
+  flags: { position: 'absolute', right: 4, bottom: 3, flexDirection: 'row', gap: 1 },
+});
