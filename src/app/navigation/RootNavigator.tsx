@@ -6,9 +6,11 @@ import { AddWalletScreen } from '../../presentation/screens/addWallet/AddWalletS
 import { AddressDetailScreen } from '../../presentation/screens/addressDetail/AddressDetailScreen';
 import { AddressLookupScreen } from '../../presentation/screens/addressLookup/AddressLookupScreen';
 import { ExportGuideScreen } from '../../presentation/screens/exportGuide/ExportGuideScreen';
+import { FindingGroupScreen } from '../../presentation/screens/findingGroup/FindingGroupScreen';
 import { HomeScreen } from '../../presentation/screens/home/HomeScreen';
 import { LabelTransferScreen } from '../../presentation/screens/labelTransfer/LabelTransferScreen';
 import { LinkCheckScreen } from '../../presentation/screens/linkCheck/LinkCheckScreen';
+import { LinkCheckResultScreen } from '../../presentation/screens/linkCheckResult/LinkCheckResultScreen';
 import { OnboardingScreen } from '../../presentation/screens/onboarding/OnboardingScreen';
 import { PrivacyReviewScreen } from '../../presentation/screens/privacyReview/PrivacyReviewScreen';
 import { ScriptTypeCheckScreen } from '../../presentation/screens/scriptTypeCheck/ScriptTypeCheckScreen';
@@ -43,7 +45,9 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="AddressDetail" component={AddressDetailScreen} />
       <Stack.Screen name="UtxoDetail" component={UtxoDetailScreen} />
       <Stack.Screen name="PrivacyReview" component={PrivacyReviewScreen} />
+      <Stack.Screen name="FindingGroup" component={FindingGroupScreen} />
       <Stack.Screen name="LinkCheck" component={LinkCheckScreen} />
+      <Stack.Screen name="LinkCheckResult" component={LinkCheckResultScreen} />
       <Stack.Screen name="AddressLookup" component={AddressLookupScreen} />
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="LabelTransfer" component={LabelTransferScreen} />

@@ -53,9 +53,9 @@ export function Button({
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
-      aria-busy={isLoading}
+      isBusy={isLoading}
       isDisabled={isDisabled}
-      onPress={isLoading ? undefined : () => onPress()}
+      onPress={() => onPress()}
       style={[styles.button, containerStyle, style]}
     >
       {isLoading && <ActivityIndicator color={color} />}

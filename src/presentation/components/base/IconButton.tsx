@@ -30,9 +30,9 @@ export function IconButton({
   return (
     <Touchable
       accessibilityLabel={label}
-      aria-busy={isLoading}
+      isBusy={isLoading}
       isDisabled={isDisabled}
-      onPress={isLoading ? undefined : onPress}
+      onPress={() => onPress()}
       style={styles.button}
     >
       {isLoading ? (

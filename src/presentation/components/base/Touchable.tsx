@@ -12,6 +12,8 @@ import { useTheme } from '../../hooks/useTheme';
 interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'> {
   readonly style?: StyleProp<ViewStyle>;
   readonly isDisabled?: boolean;
+  /** Ignores presses without looking disabled. */
+  readonly isBusy?: boolean;
   readonly disabledStyle?: StyleProp<ViewStyle>;
   /** "highlight" fills the background, for rows. "fade" lowers the opacity. */
   readonly feedback?: 'fade' | 'highlight';
@@ -21,6 +23,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'> {
 export function Touchable({
   style,
   isDisabled = false,
+  isBusy = false,
   disabledStyle = styles.disabled,
   feedback = 'fade',
   ...props
@@ -31,7 +34,8 @@ export function Touchable({
   return (
     <Pressable
       accessibilityRole="button"
-      disabled={isDisabled}
+      disabled={isDisabled || isBusy}
+      aria-busy={isBusy}
       style={({ pressed }) => [style, pressed && pressedStyle, isDisabled && disabledStyle]}
       {...props}
     />
