@@ -1,7 +1,11 @@
 import { decodeBase58Check } from '../descriptor/base58check';
 
-/** A public prefix and the other 107 characters, with any white space between them. */
-const SPACED_PUBLIC_KEY = /[xyzYZtuvUV]pub(?:\s{0,40}[1-9A-HJ-NP-Za-km-z]){107}/g;
+/**
+ * A public prefix and the other 107 characters, with any white space between them. The lookahead
+ * keeps the word "xpub" in a label from starting a match that overlaps the key after it.
+ */
+const SPACED_PUBLIC_KEY =
+  /[xyzYZtuvUV]pub(?=\s{0,40}[5-9D-F])(?:\s{0,40}[1-9A-HJ-NP-Za-km-z]){107}/g;
 
 /**
  * Replaces each extended key that has a public prefix and a valid checksum, also one that is

@@ -12,7 +12,9 @@ export function normalizePastedText(text: string): string {
     .split(/[\r\n\u0085\u2028\u2029]/)
     .map(line => line.replace(/\s+/g, ' ').trim())
     .filter(line => line !== '');
-  const joinedText = replaceExtendedKeys(lines.join('\n'), key => key);
+  // A closing quote would read as a hardened mark.
+  const unquotedText = lines.join('\n').replace(/^'([^]*)'$/, '$1');
+  const joinedText = replaceExtendedKeys(unquotedText, key => key);
   // Next to straight quotes, typographic ones are the content of a JSON string.
   return joinedText.includes('"') ? joinedText : joinedText.replace(/[“”„]/g, '"');
 }

@@ -8,9 +8,9 @@ import { findDescriptorTexts, listPathReadings, parsePastedDescriptor } from './
 
 const VERSION_LINE = /\bBSMS \d\.\d\b/i;
 const SIGNER_RECORD = /\bBSMS \d\.\d\s[0-9a-f]{2,32}\s\[/i;
-/** The third line of a descriptor record, and the text after it. */
-const RESTRICTIONS = /\s(no path restrictions|\/[\d/*, ]{0,200}\*)\s([^]*)/i;
-const ADDRESS = /^(?:(?:bc|tb|bcrt)1(?:\n?[0-9a-z]){39}(?:(?:\n?[0-9a-z]){20})?\b|[0-9a-z]+)/i;
+/** What follows the descriptor: its checksum, the path restrictions and the first address. */
+const RECORD_END =
+  /^\)(?:#\w{8})?(?:nopathrestrictions|(\/[\d/*,]{0,200}\*))?([0-9a-z]{26,90})["'`]*$/i;
 
 /** Replaces the `/**` of each key with the record's own paths, such as `/0/*,/1/*`. */
 function applyRestrictions(descriptor: Descriptor, restrictions: string): Descriptor {
@@ -46,14 +46,14 @@ export function parseBsms(text: string): ExportedWallet[] {
     return [];
   }
   const descriptor = parsePastedDescriptor(descriptorText);
-  const [, restrictions = '', remainder = ''] = RESTRICTIONS.exec(record) ?? [];
-  const [firstAddress] = ADDRESS.exec(remainder) ?? [];
+  const recordEnd = record.slice(record.lastIndexOf(')')).replace(/\s/g, '');
+  const [, restrictions, firstAddress] = RECORD_END.exec(recordEnd) ?? [];
   if (firstAddress === undefined) {
-    throw new AppError('export_incomplete', 'BSMS record must end in restrictions and an address');
+    throw new AppError('export_incomplete', 'BSMS record must end in its first address');
   }
-  const isTemplate = descriptorText.includes('/**') && restrictions.startsWith('/');
-  const readings = isTemplate
-    ? [{ descriptor: applyRestrictions(descriptor, restrictions) }]
-    : listPathReadings(descriptor);
+  const readings =
+    restrictions !== undefined && descriptorText.includes('/**')
+      ? [{ descriptor: applyRestrictions(descriptor, restrictions) }]
+      : listPathReadings(descriptor);
   return selectByFirstAddress(readings, firstAddress);
 }

@@ -5,9 +5,14 @@ import { buildSingleKeyWallets, parsePathField, UNKNOWN_FINGERPRINT } from '../a
 import type { ExportedWallet } from '../exportedWallet';
 import { listPathReadings, normalizeDescriptorSyntax } from './descriptorText';
 
-/** An optional origin, a word that starts like an extended public key, and an optional suffix. */
-const KEY_EXPRESSION =
-  /(\[[0-9a-z]{1,12}(?:\/[^[\]]{0,200})?\]\s?)?\b([a-z]pub[0-9a-z]{8,}|[LM]tub[0-9a-z]{100,})((?:\n?\/[\dh'*<>;{},/\n]*[\dh'*>}])?)(\)?)/gi;
+const BRACKETED_TEXT = /\[[0-9a-z]{1,12}(?:\/[^[\]]{0,200})?\]\s?/;
+/** Also a mistyped key, and Litecoin's, so that the error can name the cause. */
+const KEY_LIKE_WORD = /\b(?:[a-z]pub|[lm]tub)[0-9a-z]{16,}/;
+const SUFFIX_STEP = /\n?\/\n?(?:\*\*?[h']?|\d+[h']?|<[\dh';]*>|\{[\d,]*\})/;
+const KEY_EXPRESSION = new RegExp(
+  `(${BRACKETED_TEXT.source})?(${KEY_LIKE_WORD.source})((?:${SUFFIX_STEP.source}){0,256})(\\)?)`,
+  'gi',
+);
 const ORIGIN_START = /^\[(?:[0-9a-f]{8}\]|[0-9a-z]+\/)/i;
 const DERIVATION_PATH = /\bm(?:\/\d{1,10}[h']?){1,8}/gi;
 

@@ -9,21 +9,26 @@ import { assertKeyCount, parseMultisigWrapper } from './multisigFields';
 const POLICY_LINE = /^policy ?: ?(\d{1,3})[^\d\n]{1,5}(\d{1,3})\b/im;
 const NAME_LINE = /^name ?: ?(.+)$/im;
 const FORMAT_LINE = /^format ?: ?([^#\n]*)/im;
-/** BlueWallet states each cosigner's path in a comment. */
-const DERIVATION_LINE = /^(?:# ?)?derivation ?: ?([^#]*)/i;
+/** Applies to all later keys. BlueWallet writes it as a comment, for the next key alone. */
+const DERIVATION_LINE = /^(# ?)?derivation ?: ?([^#]*)/i;
 const KEY_LINE = /^(?:([0-9a-f]{8}) ?: ?)?([a-z]pub[0-9a-z]{8,})/i;
 /** A script type outside a comment and the name is what remains of a damaged "Format" line. */
 const DAMAGED_FORMAT_LINE = /^(?!#|name).*\bp2w?sh\b/im;
 
 function parseKeys(text: string): KeyExpression[] {
   const keys: KeyExpression[] = [];
-  let path: string | undefined;
+  let commonPath: string | undefined;
+  let nextPath: string | undefined;
   // Wrapping can move a key to the line after its fingerprint.
   for (const line of text.replace(/^([0-9a-f]{8} ?:)\n/gim, '$1').split('\n')) {
-    path = DERIVATION_LINE.exec(line)?.[1] ?? path;
+    const [, commentMark, path] = DERIVATION_LINE.exec(line) ?? [];
     const [, fingerprint, key] = KEY_LINE.exec(line) ?? [];
-    if (key !== undefined) {
-      keys.push(parseAccountKey({ key, fingerprint, path }));
+    if (path !== undefined) {
+      nextPath = path;
+      commonPath = commentMark ? commonPath : path;
+    } else if (key !== undefined) {
+      keys.push(parseAccountKey({ key, fingerprint, path: nextPath }));
+      nextPath = commonPath;
     }
   }
   return keys;
