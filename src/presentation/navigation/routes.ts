@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { FindingGroupKey } from '../../core/application/ports/findingRepository';
+import type { FindingKind } from '../../core/domain/privacy/types';
 import type { SourceMode } from '../../core/domain/source/types';
 
 export type RootStackParamList = {
@@ -17,11 +17,13 @@ export type RootStackParamList = {
   TransactionIo: { walletId: string; txid: string; side: 'in' | 'out' };
   AddressDetail: { walletId: string; address: string };
   UtxoDetail: { walletId: string; txid: string; vout: number };
-  /** With `group`, the screen lists the findings of one folded group. */
-  PrivacyReview: { group: FindingGroupKey } | undefined;
+  PrivacyReview: undefined;
+  FindingGroup: { walletId: string; kind: FindingKind; isReviewed: boolean };
   /** `outpoint` is `txid:vout` of a UTXO that starts selected. */
   LinkCheck: { walletId: string; outpoint?: string };
-  AddressLookup: undefined;
+  LinkCheckResult: { walletId: string; outpoints: string[] };
+  /** `address` is checked as the screen opens. */
+  AddressLookup: { address: string } | undefined;
   Search: undefined;
   LabelTransfer: { walletId: string };
   Settings: undefined;

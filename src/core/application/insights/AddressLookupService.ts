@@ -20,10 +20,8 @@ export interface AddressMatch {
   readonly chain: AddressChain;
   readonly index: number;
   readonly isUsed: boolean;
-  /** True when the wallet's last sync covered the address. */
-  readonly isSynced: boolean;
-  /** The smallest gap limit that covers the address, or null when the wallet's limit does. */
-  readonly requiredGapLimit: number | null;
+  /** The smallest gap limit with which a sync reaches the address. */
+  readonly requiredGapLimit: number;
 }
 
 export interface CheckedWallet {
@@ -173,16 +171,6 @@ function createMatch(
   { address, chain, index }: DerivedAddress,
   isUsed: boolean,
 ): AddressMatch {
-  const syncedCount = chain === 'receive' ? wallet.receiveAddressCount : wallet.changeAddressCount;
-  const gap = index - lastUsedIndex;
-  return {
-    status: 'found',
-    wallet,
-    address,
-    chain,
-    index,
-    isUsed,
-    isSynced: index < syncedCount,
-    requiredGapLimit: gap > wallet.gapLimit ? gap : null,
-  };
+  const requiredGapLimit = Math.max(0, index - lastUsedIndex);
+  return { status: 'found', wallet, address, chain, index, isUsed, requiredGapLimit };
 }

@@ -5,7 +5,12 @@ import {
   splitLabelLines,
   type ParsedLine,
 } from '../../domain/notes/bip329';
-import { planLabelImport, type LabelImportPlan } from '../../domain/notes/labelImportPlan';
+import {
+  planLabelImport,
+  selectNotesToSave,
+  type LabelImportOptions,
+  type LabelImportPlan,
+} from '../../domain/notes/labelImportPlan';
 import type { AppEvents } from '../events';
 import type { NoteRepository } from '../ports/noteRepository';
 import type { TaskScheduler } from '../TaskScheduler';
@@ -30,16 +35,10 @@ export class LabelTransferService {
     return planLabelImport(labels, matches, await noteRepository.listNotes(walletId));
   }
 
-  /** Returns the number of notes written. */
-  async applyImport(
-    plan: LabelImportPlan,
-    { replacesNotes }: { readonly replacesNotes: boolean },
-  ): Promise<number> {
+  async applyImport(plan: LabelImportPlan, options: LabelImportOptions): Promise<void> {
     const { noteRepository, events } = this.dependencies;
-    const notes = replacesNotes ? [...plan.additions, ...plan.replacements] : plan.additions;
-    await noteRepository.saveNotes(notes);
+    await noteRepository.saveNotes(selectNotesToSave(plan, options));
     events.emit('dataChanged');
-    return notes.length;
   }
 
   async exportLabels(walletId: string): Promise<string> {

@@ -53,6 +53,14 @@ export class PrivacyReviewService {
     };
   }
 
+  /** Returns null when the group has no findings. */
+  async findGroup({ walletId, kind, isReviewed }: FindingGroupKey): Promise<FindingGroup | null> {
+    const groups = await this.dependencies.findingRepository.listGroups();
+    const isRequested = (group: FindingGroup): boolean =>
+      group.walletId === walletId && group.kind === kind && group.isReviewed === isReviewed;
+    return groups.find(isRequested) ?? null;
+  }
+
   listFindings(group: FindingGroupKey, page: PageRequest): Promise<FindingItem[]> {
     return this.dependencies.findingRepository.listFindings(group, page);
   }

@@ -24,6 +24,10 @@ export interface LabelImportPlan {
   readonly malformedLineNumbers: readonly number[];
 }
 
+export interface LabelImportOptions {
+  readonly replacesNotes: boolean;
+}
+
 export function planLabelImport(
   labels: ParsedLabels,
   matches: readonly MatchedLabel[],
@@ -44,6 +48,13 @@ export function planLabelImport(
     skippedCount: labels.skippedCount + matches.length - notes.length,
     malformedLineNumbers: labels.malformedLineNumbers,
   };
+}
+
+export function selectNotesToSave(
+  { additions, replacements }: LabelImportPlan,
+  { replacesNotes }: LabelImportOptions,
+): readonly PlannedNote[] {
+  return replacesNotes ? [...additions, ...replacements] : additions;
 }
 
 /** The last record wins, but an input record never supersedes the label of the output itself. */

@@ -9,6 +9,7 @@ export interface LinkUtxo {
   readonly address: string;
   readonly valueSats: number;
   readonly isReused: boolean;
+  readonly note: string | null;
 }
 
 /** A note with one of the wallet's addresses that its address, output or transaction involves. */

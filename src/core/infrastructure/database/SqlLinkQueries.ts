@@ -39,8 +39,11 @@ async function loadUtxos(executor: SqlExecutor, walletId: string): Promise<LinkU
   const rows = await executor.query<Omit<LinkUtxo, 'isReused'> & { isReused: number }>(
     `SELECT txid || ':' || vout AS outpoint, address, value_sats AS valueSats,
       address IN (SELECT a.address FROM addresses a WHERE a.wallet_id = ? AND ${IS_REUSED_ADDRESS})
-        AS isReused
-    FROM utxos
+        AS isReused,
+      (SELECT text FROM notes
+        WHERE wallet_id = u.wallet_id AND ref_type = 'utxo' AND ref_id = u.txid || ':' || u.vout
+      ) AS note
+    FROM utxos u
     WHERE wallet_id = ?
     ORDER BY value_sats DESC, txid DESC, vout DESC`,
     [walletId, walletId],

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { FindingItem } from '../../../core/application/ports/findingRepository';
+import { SPACING } from '../../../shared/theme/layout';
+import { IconButton } from '../../components/base/IconButton';
+import { ListRow } from '../../components/base/ListRow';
+import { Text } from '../../components/base/Text';
+import { useOpenRef } from '../../hooks/useOpenRef';
+import { useSetReviewed } from '../../hooks/useSetReviewed';
+import { describeFinding, describeFindingDate } from '../../text/findingTexts';
+import { elideRef } from '../../text/refTexts';
+
+interface CompactFindingRowProps {
+  readonly walletId: string;
+  readonly finding: FindingItem;
+}
+
+/** A finding without its explanation, which the group shows once. */
+export function CompactFindingRow({ walletId, finding }: CompactFindingRowProps): ReactElement {
+  const openRef = useOpenRef();
+  const setReviewed = useSetReviewed();
+  const { kind, refType, refId, isReviewed } = finding;
+  const { title } = describeFinding(finding, false);
+  const refText = refType === 'source' ? refId : elideRef({ refType, refId });
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.finding}>
+        <ListRow
+          title={title}
+          subtitle={
+            <>
+              <Text variant="monoSmall" tone="secondary">
+                {refText}
+              </Text>
+              {refType !== 'address' && (
+                <Text variant="caption" tone="secondary">
+                  {describeFindingDate(finding)}
+                </Text>
+              )}
+            </>
+          }
+          onPress={() => openRef(finding)}
+        />
+      </View>
+      <IconButton
+        icon={isReviewed ? 'undo' : 'check-circle-outline'}
+        tone="accent"
+        label={`${isReviewed ? 'Reopen' : 'Mark reviewed'}: ${refText}`}
+        onPress={() => setReviewed({ walletId, kind, refId }, !isReviewed)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.sm },
+  finding: { flex: 1 },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Network } from '../../../core/domain/descriptor/types';
+import type { LinkUtxo } from '../../../core/domain/privacy/linkCheck';
+import { SPACING } from '../../../shared/theme/layout';
+import { Icon } from '../../components/base/Icon';
+import { Touchable } from '../../components/base/Touchable';
+import { LinkUtxoSummary } from '../../components/LinkUtxoSummary';
+
+interface SelectableUtxoRowProps {
+  readonly utxo: LinkUtxo;
+  readonly network: Network;
+  readonly isSelected: boolean;
+  readonly onPress: () => void;
+}
+
+export function SelectableUtxoRow({
+  utxo,
+  network,
+  isSelected,
+  onPress,
+}: SelectableUtxoRowProps): ReactElement {
+  return (
+    <Touchable
+      accessibilityRole="checkbox"
+      aria-checked={isSelected}
+      feedback="highlight"
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Icon
+        name={isSelected ? 'check-circle' : 'circle-outline'}
+        size={24}
+        tone={isSelected ? 'accent' : 'secondary'}
+      />
+      <LinkUtxoSummary utxo={utxo} network={network} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+});
