@@ -14,7 +14,7 @@ import { servePhonePage } from './harness/servePhonePage';
 import { SessionFactory } from './harness/SessionFactory';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../../screenshots');
-const CONCURRENT_PAGE_COUNT = 3;
+const CONCURRENT_PAGE_COUNT = 2;
 const MAX_PROBLEM_LENGTH = 700;
 
 interface Capture {

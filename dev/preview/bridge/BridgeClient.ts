@@ -8,8 +8,8 @@ interface PendingCall {
 /** The page's end of the bridge. */
 export class BridgeClient {
   readonly socketListeners = new Map<number, (event: SocketEvent) => void>();
-  /** `performance.now()` of the last message from the dev process. */
-  lastMessageAtMs = performance.now();
+  /** The number of messages received from the dev process. */
+  messageCount = 0;
   private readonly webSocket: WebSocket;
   private readonly opening: Promise<unknown>;
   private readonly pendingCalls = new Map<number, PendingCall>();
@@ -22,6 +22,10 @@ export class BridgeClient {
       this.webSocket.onopen = resolve;
       this.webSocket.onerror = () => reject(new Error('the dev process refused the bridge'));
     });
+  }
+
+  get hasPendingCalls(): boolean {
+    return this.webSocket.readyState === WebSocket.CONNECTING || this.pendingCalls.size > 0;
   }
 
   async callMethod<Method extends keyof BridgeMethods>(
@@ -38,7 +42,7 @@ export class BridgeClient {
   }
 
   private receiveMessage(message: BridgeMessage): void {
-    this.lastMessageAtMs = performance.now();
+    this.messageCount += 1;
     if (message.type === 'socket') {
       this.socketListeners.get(message.socketId)?.(message);
       return;

@@ -3,9 +3,10 @@ import type { BridgeClient } from '../bridge/BridgeClient';
 import { DEFAULT_SWITCHES, type PhoneControls } from './phoneControls';
 
 const FRAME_INTERVAL_MS = 200;
-/** Longer than the app's sheet and toast animations. */
-const IDLE_DURATION_MS = 400;
-const IDLE_TIMEOUT_MS = 20_000;
+const TICK_MS = 50;
+/** Together longer than the app's sheet and toast animations. */
+const IDLE_TICK_COUNT = 8;
+const IDLE_TIMEOUT_MS = 40_000;
 
 export function createPhoneControls(
   device: FakeDeviceServices,
@@ -43,18 +44,24 @@ export function createPhoneControls(
         }
       }, FRAME_INTERVAL_MS);
     },
-    async waitUntilIdle() {
-      const startMs = performance.now();
-      const isIdle = (): boolean =>
-        document.body.innerText.trim() !== '' &&
-        performance.now() - Math.max(startMs, bridge.lastMessageAtMs) > IDLE_DURATION_MS;
-      while (!isIdle()) {
-        if (performance.now() - startMs > IDLE_TIMEOUT_MS) {
-          throw new Error(`the app is blank or busy after ${IDLE_TIMEOUT_MS} ms`);
-        }
-        await new Promise(requestAnimationFrame);
-      }
-      await document.fonts.ready;
-    },
+    waitUntilIdle: () => waitUntilIdle(bridge),
   };
+}
+
+/** Counts ticks instead of time, because a long task blocks the page without any message. */
+async function waitUntilIdle(bridge: BridgeClient): Promise<void> {
+  const deadlineMs = performance.now() + IDLE_TIMEOUT_MS;
+  for (let idleTickCount = 0; idleTickCount < IDLE_TICK_COUNT;) {
+    if (performance.now() > deadlineMs) {
+      throw new Error(`the app is blank or busy after ${IDLE_TIMEOUT_MS} ms`);
+    }
+    const previousMessageCount = bridge.messageCount;
+    await new Promise<void>(resolve => setTimeout(resolve, TICK_MS));
+    const isIdle =
+      bridge.messageCount === previousMessageCount &&
+      !bridge.hasPendingCalls &&
+      document.body.innerText.trim() !== '';
+    idleTickCount = isIdle ? idleTickCount + 1 : 0;
+  }
+  await document.fonts.ready;
 }
