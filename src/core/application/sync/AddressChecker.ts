@@ -53,15 +53,13 @@ export class AddressChecker {
     }
   }
 
+  /** A status that became null is verified too: Fulcrum reports null for a history past its limit. */
   async fetchChangedAddress(
     address: DerivedAddress,
     statusResult: StatusResult,
   ): Promise<ChangedAddress> {
-    if (statusResult.status === null) {
-      return { address, status: null, items: [], receiveCount: 0, utxos: [] };
-    }
     const [changedAddress, listedUtxos] = await Promise.all([
-      this.fetchVerifiedHistory(address, statusResult.history),
+      this.fetchVerifiedHistory(address, statusResult),
       this.fetchCrossCheck(address),
     ]);
     if (listedUtxos !== null) {
@@ -72,11 +70,11 @@ export class AddressChecker {
 
   private async fetchVerifiedHistory(
     address: DerivedAddress,
-    knownHistory: readonly HistoryEntry[] | undefined,
+    { status, history: knownHistory }: StatusResult,
   ): Promise<ChangedAddress> {
     const { source, signal, scheduler } = this.context;
     const history = knownHistory ?? (await source.getHistory(address.scriptHash, signal));
-    if (history.length === 0) {
+    if (status !== null && history.length === 0) {
       throw new AppError(
         'history_incomplete',
         `${address.chain} address ${address.index} has a status but an empty history`,
