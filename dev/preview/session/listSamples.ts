@@ -1,9 +1,12 @@
 import { UR, UREncoder } from '@ngraveio/bc-ur';
+import { SAMPLE_EXPORTS } from '../../fakes/sampleExports';
 import { BIP84_XPUB, BIP84_ZPUB } from '../../fakes/sampleKeys';
 import type { Sample } from '../bridge/protocol';
 import { SAMPLE_WALLETS } from './sampleHistory';
 
-const FRAGMENT_BYTE_COUNT = 40;
+/** Approximate, so that a scan takes about two seconds. */
+const FRAME_COUNT = 8;
+const MIN_FRAGMENT_BYTE_COUNT = 20;
 
 /** The sample wallets come first, because only they have history on the preview's chain. */
 export function listSamples(): Sample[] {
@@ -16,10 +19,18 @@ export function listSamples(): Sample[] {
     createSample('An address of Savings', savings.getAddress('receive', 3)),
     createSample('BIP-84 test vector (zpub)', BIP84_ZPUB),
     createSample('BIP-84 test vector (bare xpub)', BIP84_XPUB),
+    ...Object.entries(SAMPLE_EXPORTS).map(([name, { text }]) =>
+      createSample(`Export: ${name}`, text),
+    ),
   ];
 }
 
 function createSample(name: string, text: string): Sample {
-  const encoder = new UREncoder(UR.fromBuffer(Buffer.from(text)), FRAGMENT_BYTE_COUNT);
+  const bytes = Buffer.from(text);
+  const fragmentByteCount = Math.max(
+    MIN_FRAGMENT_BYTE_COUNT,
+    Math.ceil(bytes.length / FRAME_COUNT),
+  );
+  const encoder = new UREncoder(UR.fromBuffer(bytes), fragmentByteCount);
   return { name, text, animatedFrames: encoder.encodeWhole() };
 }
