@@ -291,9 +291,11 @@ describe('start-up failure', () => {
     const database = await openDatabase(app.device);
     await database.execute('PRAGMA user_version = 999');
     await database.close();
+    const openFile = jest.spyOn(app.device.databaseFile, 'open');
     await app.launch();
 
-    await act(() => pressButton('Try again'));
+    await pressButton('Try again');
+    await waitFor(() => expect(openFile).toHaveBeenCalledTimes(2));
 
     expect(await screen.findByText(/saved by a newer version/)).toBeOnTheScreen();
     expect(screen.queryByText('Wipe all data')).toBeNull();

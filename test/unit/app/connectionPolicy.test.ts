@@ -9,7 +9,7 @@ function startPolicy({ isLocked = false, isOnline = true, status = 'active' } = 
   const lockState = createStore(() => isLocked);
   const store = createStore(() => ({ isOnline }));
   const stopPolicy = startConnectionPolicy({
-    sync: { resume: () => calls.push('resume'), suspend: async () => void calls.push('suspend') },
+    sync: { resume: () => calls.push('resume'), suspend: async () => calls.push('suspend') },
     lock: { isLocked: lockState.getState, subscribe: lockState.subscribe },
     appLifecycle,
     store,

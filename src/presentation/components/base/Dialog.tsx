@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Tone } from '../../../shared/theme/colors';
 import { RADIUS, SPACING } from '../../../shared/theme/layout';
+import { useRevealFocusedInput } from '../../hooks/useRevealFocusedInput';
 import { useTheme } from '../../hooks/useTheme';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -34,6 +35,8 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef<ScrollView>(null);
+  const revealProps = useRevealFocusedInput(scrollRef);
   const cardStyle = {
     backgroundColor: colors.surface,
     borderColor: colors.border,
@@ -44,7 +47,12 @@ export function Dialog({
     <Overlay isVisible={isVisible} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <View aria-modal onAccessibilityEscape={onClose} style={[styles.card, cardStyle]}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scrollRef}
+            {...revealProps}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {icon !== undefined && <IconTile icon={icon} tone={tone} size={48} />}
             <View style={styles.texts}>
               <Text variant="heading" accessibilityRole="header">

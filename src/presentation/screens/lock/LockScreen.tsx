@@ -32,11 +32,7 @@ export function LockScreen(): ReactElement {
     <Screen
       actionBar={
         <BottomActionBar>
-          <Button
-            label="Unlock"
-            icon={biometryType === 'face_id' ? 'face-recognition' : 'fingerprint'}
-            onPress={requestUnlock}
-          />
+          <Button label="Unlock" icon="lock-open-variant-outline" onPress={requestUnlock} />
         </BottomActionBar>
       }
     >

@@ -30,11 +30,7 @@ export function LockSwitchRow(): ReactElement {
   return (
     <SwitchRow
       title={`Require ${BIOMETRY_NAMES[biometryType ?? 'biometrics']}`}
-      subtitle={
-        isUnavailable
-          ? 'Set up biometrics in the phone’s settings first'
-          : 'Ask each time the app opens'
-      }
+      subtitle={isUnavailable ? 'Not set up on this phone' : 'Ask each time the app opens'}
       value={biometricLock}
       isDisabled={isUnavailable}
       onChange={isEnabled => saveLock(isEnabled).catch(showErrorToast)}

@@ -11,7 +11,7 @@ async function startLock({ isEnabled = true } = {}) {
   const storedPreferences = { biometricLock: isEnabled };
   const preferences = {
     getPreferences: async () => storedPreferences,
-    updatePreferences: jest.fn(async changes => void Object.assign(storedPreferences, changes)),
+    updatePreferences: jest.fn(async changes => Object.assign(storedPreferences, changes)),
   };
   const device = {
     appLifecycle: new FakeAppLifecycle(),
