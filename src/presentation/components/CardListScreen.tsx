@@ -77,8 +77,8 @@ export function CardListScreen({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.lg, paddingBottom: SPACING.xs },
-  heading: { paddingTop: SPACING.xs, paddingBottom: 10 },
+  header: { gap: SPACING.lg, paddingBottom: SPACING.lg },
+  heading: { paddingBottom: 10 },
   laterHeading: { paddingTop: SPACING.screen },
   footer: { paddingTop: SPACING.sm },
 });

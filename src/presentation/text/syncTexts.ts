@@ -1,9 +1,14 @@
 import type { SyncProgress } from '../../core/application/events';
+import type { Wallet } from '../../core/domain/wallet/types';
 import { formatRelativeTime } from '../../shared/format/date';
 import { formatInteger } from '../../shared/format/number';
 
-export function describeLastSync(lastSyncAt: number | null, nowMs: number): string {
-  return lastSyncAt === null ? 'Not synced yet' : `Synced ${formatRelativeTime(lastSyncAt, nowMs)}`;
+export function describeLastSync({ lastSyncAt, syncState }: Wallet, nowMs: number): string {
+  if (lastSyncAt === null) {
+    return 'Not synced yet';
+  }
+  const prefix = syncState === 'error' ? 'Last synced' : 'Synced';
+  return `${prefix} ${formatRelativeTime(lastSyncAt, nowMs)}`;
 }
 
 /** Counts addresses and transactions together: each is one request. */
@@ -27,7 +32,7 @@ export function describeSyncProgress(progress: SyncProgress): string {
   const { doneCount, totalCount } = countRequests(progress);
   return {
     connecting: 'Connecting…',
-    scanning: `Syncing ${formatRatio(doneCount, totalCount)}`,
+    scanning: totalCount === 0 ? 'Syncing…' : `Syncing ${formatRatio(doneCount, totalCount)}`,
     saving: 'Saving…',
   }[progress.phase];
 }

@@ -4,7 +4,7 @@ const SEPARATE_ENTRY_COUNT = 3;
 
 const MINIMUM_BAND_THICKNESS = 1.5;
 /** The part of the drawing's height that the bands fill where they meet. */
-const JUNCTION_HEIGHT_RATIO = 0.52;
+const JUNCTION_HEIGHT_RATIO = 0.46;
 
 /** An input or an output. */
 export interface FlowEntry {
@@ -12,6 +12,8 @@ export interface FlowEntry {
   /** Null for an input whose previous output is unknown. */
   readonly valueSats: number | null;
   readonly ownAddress: string | null;
+  /** The label of another watched wallet that owns the entry. */
+  readonly peerLabel: string | null;
 }
 
 /** One entry, or several that are all the wallet's or all someone else's. */
@@ -25,7 +27,7 @@ export interface FlowGroup<Entry> {
 }
 
 export interface FlowBand {
-  readonly kind: 'mine' | 'foreign' | 'unknown' | 'mined' | 'fee';
+  readonly kind: 'mine' | 'peer' | 'foreign' | 'unknown' | 'mined' | 'fee';
   readonly thickness: number;
   /** The top of the band at the drawing's edge, and where inputs meet outputs. */
   readonly edgeY: number;
@@ -37,7 +39,7 @@ export interface FlowLayout {
   readonly outputs: readonly FlowBand[];
 }
 
-/** Keeps the wallet's own entries separate first, then the largest, in transaction order. */
+/** Keeps the wallet's own entries separate, then other watched wallets', then the largest. */
 export function foldFlowEntries<Entry extends FlowEntry>(
   entries: readonly Entry[],
 ): FlowGroup<Entry>[] {
@@ -45,7 +47,7 @@ export function foldFlowEntries<Entry extends FlowEntry>(
     return entries.map(entry => toFlowGroup([entry]));
   }
   const ranked = [...entries].sort(
-    (a, b) => Number(isMine(b)) - Number(isMine(a)) || (b.valueSats ?? 0) - (a.valueSats ?? 0),
+    (a, b) => rankOwner(b) - rankOwner(a) || (b.valueSats ?? 0) - (a.valueSats ?? 0),
   );
   const separate = ranked.slice(0, SEPARATE_ENTRY_COUNT).sort((a, b) => a.index - b.index);
   const folded = ranked.slice(SEPARATE_ENTRY_COUNT);
@@ -59,8 +61,8 @@ export function foldFlowEntries<Entry extends FlowEntry>(
  * above 0 is the last output band. A coinbase has no inputs, and gets one band of new coins.
  */
 export function layOutFlow(
-  inputs: readonly FlowGroup<unknown>[],
-  outputs: readonly FlowGroup<unknown>[],
+  inputs: readonly FlowGroup<FlowEntry>[],
+  outputs: readonly FlowGroup<FlowEntry>[],
   feeSats: number | null,
   height: number,
 ): FlowLayout {
@@ -84,6 +86,17 @@ export function isMine(entry: FlowEntry): boolean {
   return entry.ownAddress !== null;
 }
 
+function rankOwner(entry: FlowEntry): number {
+  return isMine(entry) ? 2 : Number(entry.peerLabel !== null);
+}
+
+function getOwnerKind(group: FlowGroup<FlowEntry>): FlowBand['kind'] {
+  if (group.isMine) {
+    return 'mine';
+  }
+  return group.entry?.peerLabel ? 'peer' : 'foreign';
+}
+
 function isForeign(entry: FlowEntry): boolean {
   return !isMine(entry);
 }
@@ -99,13 +112,13 @@ function toFlowGroup<Entry extends FlowEntry>(entries: readonly Entry[]): FlowGr
   };
 }
 
-function weighGroups(groups: readonly FlowGroup<unknown>[], totalSats: number): WeightedBand[] {
+function weighGroups(groups: readonly FlowGroup<FlowEntry>[], totalSats: number): WeightedBand[] {
   const knownSats = groups.reduce((total, group) => total + (group.valueSats ?? 0), 0);
   const unknownCount = groups.filter(group => group.valueSats === null).length;
   return groups.map(group =>
     group.valueSats === null
       ? { kind: 'unknown', weight: Math.max(0, totalSats - knownSats) / unknownCount }
-      : { kind: group.isMine ? 'mine' : 'foreign', weight: group.valueSats },
+      : { kind: getOwnerKind(group), weight: group.valueSats },
   );
 }
 

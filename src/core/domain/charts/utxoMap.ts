@@ -3,7 +3,9 @@ import { hierarchy, treemap, treemapSquarify } from 'd3-hierarchy';
 /** More tiles than this never fit on a phone, so callers need load no more UTXOs. */
 export const MAXIMUM_TILE_COUNT = 40;
 
-const MINIMUM_TILE_AREA = 40 * 40;
+const MINIMUM_TILE_AREA = 44 * 44;
+/** How many UTXOs get a tile when even the largest is too small for one. */
+const FALLBACK_TILE_COUNT = 12;
 const TILE_GAP = 3;
 
 export interface MappedUtxo {
@@ -33,7 +35,7 @@ export interface UtxoTile<Item> extends TileContent<Item> {
 
 /**
  * `largestUtxos` is in descending value order, and `totals` covers every UTXO. Areas are
- * proportional to values, except that the last tile is enlarged until it can be tapped.
+ * proportional to values, except that a tile is enlarged to `MINIMUM_TILE_AREA`.
  */
 export function layOutUtxoMap<Item extends MappedUtxo>(
   largestUtxos: readonly Item[],
@@ -65,7 +67,8 @@ function foldSmallUtxos<Item extends MappedUtxo>(
   totals: UtxoTotals,
   minimumSats: number,
 ): TileContent<Item>[] {
-  const separate = largestUtxos.filter(utxo => utxo.valueSats >= minimumSats).map(toTileContent);
+  const largeCount = largestUtxos.filter(utxo => utxo.valueSats >= minimumSats).length;
+  const separate = largestUtxos.slice(0, largeCount || FALLBACK_TILE_COUNT).map(toTileContent);
   const remainder = separate.reduce(subtractTotals, totals);
   if (remainder.utxoCount === 0) {
     return separate;

@@ -6,6 +6,8 @@ export interface NetworkTotal extends Balance {
   readonly walletIds: readonly string[];
   /** Wallets that have never synced, whose balances are unknown and not included. */
   readonly unsyncedCount: number;
+  /** True when there are wallets and none of them has synced. */
+  readonly isUnknown: boolean;
   readonly transactionCount: number;
 }
 
@@ -30,12 +32,14 @@ export function computeNetworkTotals(wallets: readonly Wallet[]): NetworkTotals 
 
 function sumBalances(allWallets: readonly Wallet[], network: Network): NetworkTotal {
   const wallets = allWallets.filter(wallet => wallet.network === network);
+  const unsyncedCount = wallets.filter(wallet => wallet.lastSyncAt === null).length;
   const sumField = (field: keyof Balance | 'transactionCount'): number =>
     wallets.reduce((total, wallet) => total + wallet[field], 0);
   return {
     network,
     walletIds: wallets.map(wallet => wallet.id),
-    unsyncedCount: wallets.filter(wallet => wallet.lastSyncAt === null).length,
+    unsyncedCount,
+    isUnknown: unsyncedCount > 0 && unsyncedCount === wallets.length,
     transactionCount: sumField('transactionCount'),
     confirmedSats: sumField('confirmedSats'),
     pendingSats: sumField('pendingSats'),

@@ -1,11 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { mergeBalanceHistories } from '../../../core/domain/charts/balanceHistory';
-import {
-  buildBalanceSeries,
-  CHART_RANGES,
-  type ChartRange,
-} from '../../../core/domain/charts/balanceSeries';
+import { buildBalanceSeries, type ChartRange } from '../../../core/domain/charts/balanceSeries';
 import type { Network } from '../../../core/domain/descriptor/types';
 import { RADIUS, SPACING } from '../../../shared/theme/layout';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
@@ -13,19 +9,12 @@ import { useNow } from '../../hooks/useNow';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
-import { Chip } from '../base/Chip';
 import { ErrorNotice } from '../base/ErrorNotice';
 import { BalancePlot, PLOT_HEIGHT } from './BalancePlot';
+import { RangeSelector } from './RangeSelector';
 
 /** The chart's end advances in steps of this length, so that a render does not rebuild it. */
 const TIME_STEP_SECONDS = 15 * 60;
-
-const RANGE_NAMES: Readonly<Record<ChartRange, string>> = {
-  '1M': 'Last month',
-  '6M': 'Last 6 months',
-  '1Y': 'Last year',
-  All: 'All time',
-};
 
 interface BalanceChartProps {
   /** Wallets on `network`, whose histories are added. */
@@ -75,24 +64,13 @@ export function BalanceChart({
       ) : (
         <View style={[styles.skeleton, { backgroundColor: colors.surface }]} />
       )}
-      <View style={styles.ranges}>
-        {CHART_RANGES.map(option => (
-          <Chip
-            key={option}
-            label={option}
-            accessibilityLabel={RANGE_NAMES[option]}
-            isSelected={option === range}
-            onPress={() => setRange(option)}
-          />
-        ))}
-      </View>
+      <RangeSelector range={range} onChange={setRange} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The chips' touch targets already add space below them.
+  // The range selector's touch targets already add space below them.
   chart: { marginBottom: -SPACING.sm },
   skeleton: { height: PLOT_HEIGHT, borderRadius: RADIUS.card },
-  ranges: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
 });

@@ -94,7 +94,7 @@ export function BalancePlot({ series, network }: BalancePlotProps): ReactElement
           <Circle {...marker} r={4} fill={colors.accent} />
         </Svg>
         {dragX !== null && (
-          <Readout point={marked} network={network} position={marker.cx / width} />
+          <Readout point={marked} network={network} markerX={marker.cx} plotWidth={width} />
         )}
       </View>
     </GestureDetector>
@@ -104,23 +104,24 @@ export function BalancePlot({ series, network }: BalancePlotProps): ReactElement
 interface ReadoutProps {
   readonly point: BalancePoint;
   readonly network: Network;
-  /** In 0..1. The readout follows it without leaving the plot's width. */
-  readonly position: number;
+  readonly markerX: number;
+  readonly plotWidth: number;
 }
 
-function Readout({ point, network, position }: ReadoutProps): ReactElement {
+/** Stands beside the marker, on the side that has more room. */
+function Readout({ point, network, markerX, plotWidth }: ReadoutProps): ReactElement {
   const { colors } = useTheme();
   const surface = { backgroundColor: colors.surfaceElevated, borderColor: colors.border };
+  const position =
+    markerX > plotWidth / 2
+      ? { right: plotWidth - markerX + SPACING.md }
+      : { left: markerX + SPACING.md };
   return (
-    <View style={styles.readoutTrack}>
-      <View style={{ flexGrow: position }} />
-      <View style={[styles.readout, surface]}>
-        <Text variant="caption" tone="secondary">
-          {formatDate(point.time * 1000)}
-        </Text>
-        <Amount variant="captionStrong" sats={point.balanceSats} network={network} showsUnit />
-      </View>
-      <View style={{ flexGrow: 1 - position }} />
+    <View style={[styles.readout, surface, position]}>
+      <Text variant="caption" tone="secondary">
+        {formatDate(point.time * 1000)}
+      </Text>
+      <Amount variant="captionStrong" sats={point.balanceSats} network={network} showsUnit />
     </View>
   );
 }
@@ -158,19 +159,10 @@ function createPlot(series: BalanceSeries, width: number): Plot {
 }
 
 const styles = StyleSheet.create({
-  readoutTrack: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: PLOT_HEIGHT,
-    flexDirection: 'row',
-    pointerEvents: 'none',
-  },
   readout: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: SPACING.sm,
+    position: 'absolute',
+    top: -SPACING.sm,
+    pointerEvents: 'none',
     paddingHorizontal: SPACING.md,
     paddingVertical: 6,
     borderWidth: 1,

@@ -15,8 +15,7 @@ interface TotalBalanceProps {
 
 export function TotalBalance({ wallets, isChartDeferred }: TotalBalanceProps): ReactElement {
   const { primary, secondary } = computeNetworkTotals(wallets);
-  const { network, walletIds, unsyncedCount } = primary;
-  const isUnknown = unsyncedCount > 0 && unsyncedCount === walletIds.length;
+  const { network, walletIds, unsyncedCount, isUnknown } = primary;
   return (
     <>
       <BalanceSummary
@@ -26,10 +25,10 @@ export function TotalBalance({ wallets, isChartDeferred }: TotalBalanceProps): R
       >
         {unsyncedCount > 0 && !isUnknown && (
           <Text variant="caption" tone="secondary" align="center">
-            {`Without ${formatCount(unsyncedCount, 'wallet')} not synced yet`}
+            {`Not counted until synced: ${formatCount(unsyncedCount, 'wallet')}`}
           </Text>
         )}
-        {secondary !== null && <TestnetTotal total={secondary} />}
+        {secondary !== null && !secondary.isUnknown && <TestnetTotal total={secondary} />}
       </BalanceSummary>
       {primary.transactionCount > 0 && (
         <BalanceChart walletIds={walletIds} network={network} isDeferred={isChartDeferred} />

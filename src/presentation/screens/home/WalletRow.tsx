@@ -50,7 +50,7 @@ export function WalletRow({ wallet }: { readonly wallet: Wallet }): ReactElement
       onPress={() => navigation.navigate('WalletDetail', { walletId: wallet.id })}
     >
       {pendingSats > 0 && (
-        <Text variant="caption" tone="accent">
+        <Text variant="caption" tone="accent" align="right">
           {`${formatAmount(pendingSats, network)} pending`}
         </Text>
       )}
@@ -69,7 +69,7 @@ function SyncStatus({ wallet }: { readonly wallet: Wallet }): ReactElement {
   if (progress === null) {
     return (
       <Text variant="caption" tone="secondary">
-        {describeLastSync(wallet.lastSyncAt, nowMs)}
+        {describeLastSync(wallet, nowMs)}
       </Text>
     );
   }

@@ -1,7 +1,7 @@
 import { area, curveBumpX } from 'd3-shape';
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import type { TransactionDetail } from '../../../core/application/ports/transactionRepository';
 import {
   isMine,
@@ -11,7 +11,7 @@ import {
   type FlowGroup,
 } from '../../../core/domain/charts/transactionFlow';
 import { formatCount, formatInteger } from '../../../shared/format/number';
-import { applyOpacity, BRAND_AMBER } from '../../../shared/theme/colors';
+import { BRAND_AMBER } from '../../../shared/theme/colors';
 import { SPACING } from '../../../shared/theme/layout';
 import { Text } from '../../components/base/Text';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
@@ -20,19 +20,26 @@ import { useTheme } from '../../hooks/useTheme';
 const DRAWING_HEIGHT = 104;
 /** Separates the two sides: a transaction does not say which input pays which output. */
 const JUNCTION_GAP = 3;
+const EDGE_OPACITY = 0.55;
 
 const BAND_NAMES: readonly (readonly [FlowBand['kind'], string])[] = [
   ['mine', 'This wallet'],
+  ['peer', 'Your other wallet'],
   ['foreign', 'Others'],
   ['unknown', 'Value unknown'],
   ['mined', 'New coins'],
   ['fee', 'Miner fee'],
 ];
 
+interface Fill {
+  readonly color: string;
+  readonly opacity: number;
+}
+
 interface FlowDrawingProps {
   readonly transaction: TransactionDetail;
-  readonly inputGroups: readonly FlowGroup<unknown>[];
-  readonly outputGroups: readonly FlowGroup<unknown>[];
+  readonly inputGroups: readonly FlowGroup<FlowEntry>[];
+  readonly outputGroups: readonly FlowGroup<FlowEntry>[];
 }
 
 export function FlowDrawing({
@@ -41,19 +48,24 @@ export function FlowDrawing({
   outputGroups,
 }: FlowDrawingProps): ReactElement {
   const { colors } = useTheme();
+  const gradientId = useId();
   const [width, handleLayout] = useLayoutWidth();
   const layout = layOutFlow(inputGroups, outputGroups, transaction.feeSats, DRAWING_HEIGHT);
-  const fills: Record<FlowBand['kind'], string> = {
-    mine: applyOpacity(BRAND_AMBER, 0.85),
-    foreign: applyOpacity(colors.textSecondary, 0.6),
-    unknown: applyOpacity(colors.textSecondary, 0.22),
-    mined: applyOpacity(colors.success, 0.6),
-    fee: colors.high,
+  const fills: Record<FlowBand['kind'], Fill> = {
+    mine: { color: BRAND_AMBER, opacity: 1 },
+    peer: { color: colors.info, opacity: 0.85 },
+    foreign: { color: colors.textSecondary, opacity: 0.7 },
+    unknown: { color: colors.textSecondary, opacity: 0.28 },
+    mined: { color: colors.success, opacity: 0.8 },
+    fee: { color: colors.high, opacity: 1 },
   };
   const bands = [
     ...layout.inputs.map(band => drawBand(band, 0, (width - JUNCTION_GAP) / 2)),
     ...layout.outputs.map(band => drawBand(band, width, (width + JUNCTION_GAP) / 2)),
   ];
+  const legend = BAND_NAMES.filter(([kind]) => bands.some(band => band.kind === kind)).map(
+    ([kind, name]) => ({ kind, name, ...fills[kind] }),
+  );
   const description =
     `Transaction flow: from ${describeSide(transaction.inputs, 'input')} ` +
     `to ${describeSide(transaction.outputs, 'output')}.`;
@@ -67,21 +79,36 @@ export function FlowDrawing({
       style={styles.drawing}
     >
       <Svg width="100%" height={DRAWING_HEIGHT}>
+        <Defs>
+          {legend.map(({ kind, color, opacity }) => (
+            <LinearGradient
+              key={kind}
+              id={gradientId + kind}
+              gradientUnits="userSpaceOnUse"
+              x1={0}
+              x2={width}
+              y1={0}
+              y2={0}
+            >
+              <Stop offset={0} stopColor={color} stopOpacity={opacity * EDGE_OPACITY} />
+              <Stop offset={0.5} stopColor={color} stopOpacity={opacity} />
+              <Stop offset={1} stopColor={color} stopOpacity={opacity * EDGE_OPACITY} />
+            </LinearGradient>
+          ))}
+        </Defs>
         {bands.map(({ kind, path }) => (
-          <Path key={path} d={path} fill={fills[kind]} />
+          <Path key={path} d={path} fill={`url(#${gradientId}${kind})`} />
         ))}
       </Svg>
       <View style={styles.legend}>
-        {BAND_NAMES.filter(([kind]) => bands.some(band => band.kind === kind)).map(
-          ([kind, name]) => (
-            <View key={kind} style={styles.legendEntry}>
-              <View style={[styles.swatch, { backgroundColor: fills[kind] }]} />
-              <Text variant="caption" tone="secondary">
-                {name}
-              </Text>
-            </View>
-          ),
-        )}
+        {legend.map(({ kind, name, color, opacity }) => (
+          <View key={kind} style={styles.legendEntry}>
+            <View style={[styles.swatch, { backgroundColor: color, opacity }]} />
+            <Text variant="caption" tone="secondary">
+              {name}
+            </Text>
+          </View>
+        ))}
       </View>
     </View>
   );

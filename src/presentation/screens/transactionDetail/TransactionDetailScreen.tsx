@@ -58,7 +58,7 @@ function TransactionContent({
         <Notice
           icon="account-multiple-outline"
           title="Some inputs are not this wallet’s"
-          message="As in a coinjoin or payjoin, the amount is only this wallet’s net change, and its share of the fee cannot be told."
+          message="As in a coinjoin or payjoin, the amount is only this wallet’s net change, and its share of the fee is not known."
         />
       )}
       <FlowCard transaction={transaction} />

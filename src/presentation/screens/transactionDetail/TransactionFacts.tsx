@@ -40,9 +40,9 @@ export function TransactionFacts({
         label={blockHeight === null ? 'First seen' : 'Date'}
         value={formatDateTime(transaction.time)}
       />
+      <DetailRow label="Transaction ID" value={elideTxid(txid)} isMono copyText={txid} />
       <DetailRow label="Size" value={`${formatInteger(vsize)} vB`} />
       <DetailRow label="Wallet" value={transaction.walletLabel} />
-      <DetailRow label="Transaction ID" value={elideTxid(txid)} isMono copyText={txid} />
     </ListCard>
   );
 }

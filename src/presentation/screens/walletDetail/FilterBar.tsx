@@ -37,7 +37,7 @@ export function FilterBar<Value>({
 }
 
 const styles = StyleSheet.create({
-  // The chips' touch targets already add space above them.
-  bar: { flexDirection: 'row', alignItems: 'center', marginTop: -SPACING.sm },
+  // The chips' touch targets already add space above and below them.
+  bar: { flexDirection: 'row', alignItems: 'center', marginVertical: -SPACING.md },
   chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

@@ -28,7 +28,7 @@ export function SyncStatusLine({ wallet }: { readonly wallet: Wallet }): ReactEl
         style={styles.text}
       >
         {progress === null
-          ? `${describeWalletType(wallet)} · ${describeLastSync(wallet.lastSyncAt, nowMs)}`
+          ? `${describeWalletType(wallet)} · ${describeLastSync(wallet, nowMs)}`
           : describeCounts(progress)}
       </Text>
     </View>
@@ -36,7 +36,7 @@ export function SyncStatusLine({ wallet }: { readonly wallet: Wallet }): ReactEl
 }
 
 function describeCounts(progress: SyncProgress): string {
-  if (progress.phase !== 'scanning') {
+  if (progress.phase !== 'scanning' || progress.totalAddressCount === 0) {
     return describeSyncProgress(progress);
   }
   const { checkedAddressCount, totalAddressCount, fetchedTransactionCount, totalTransactionCount } =

@@ -5,7 +5,6 @@ import type { UtxoListItem } from '../../../core/application/ports/utxoQueries';
 import { layOutUtxoMap, type UtxoTotals } from '../../../core/domain/charts/utxoMap';
 import type { Network } from '../../../core/domain/descriptor/types';
 import { formatOutpoint } from '../../../core/domain/transaction/outpoint';
-import { SPACING } from '../../../shared/theme/layout';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { usePreferences } from '../../hooks/usePreferences';
 import { UtxoMapTile } from './UtxoMapTile';
@@ -53,5 +52,5 @@ export function UtxoMap({
 }
 
 const styles = StyleSheet.create({
-  map: { height: MAP_HEIGHT, marginTop: -SPACING.sm },
+  map: { height: MAP_HEIGHT },
 });

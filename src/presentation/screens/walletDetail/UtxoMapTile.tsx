@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { UtxoListItem } from '../../../core/application/ports/utxoQueries';
 import type { UtxoTile } from '../../../core/domain/charts/utxoMap';
 import type { Network } from '../../../core/domain/descriptor/types';
+import { formatCompactAmount } from '../../../shared/format/compactAmount';
 import { formatCount, formatInteger } from '../../../shared/format/number';
 import { applyOpacity, BRAND_AMBER, type Tone } from '../../../shared/theme/colors';
 import { Icon } from '../../components/base/Icon';
@@ -10,10 +11,11 @@ import { Text } from '../../components/base/Text';
 import { Touchable } from '../../components/base/Touchable';
 import { UTXO_FLAG_ICONS } from '../../components/UtxoRow';
 import { useAmountFormatter } from '../../hooks/useAmountFormatter';
+import { usePreferences } from '../../hooks/usePreferences';
 import { useTheme } from '../../hooks/useTheme';
 
 const PADDING = 6;
-const CHARACTER_WIDTH = 7.2;
+const CHARACTER_WIDTH = 7;
 const LINE_HEIGHT = 16;
 const FILL_OPACITY = 0.18;
 
@@ -28,22 +30,33 @@ interface UtxoMapTileProps {
 
 export function UtxoMapTile({ tile, totalSats, network, onPress }: UtxoMapTileProps): ReactElement {
   const { tones } = useTheme();
+  const { unit } = usePreferences();
   const { formatAmount } = useAmountFormatter();
   const { x, y, width, height, utxo, valueSats, reusedCount, dustCount } = tile;
   const tone = selectTone(tile);
   const fill = applyOpacity(tone === 'accent' ? BRAND_AMBER : tones[tone], FILL_OPACITY);
 
-  const amount = formatAmount(valueSats, network, { showsUnit: false });
-  const candidates = utxo
-    ? [amount, formatShare(valueSats, totalSats)]
-    : [formatCount(tile.utxoCount, 'small UTXO'), amount, `+${formatInteger(tile.utxoCount)}`];
-  const lines = selectFittingLines(candidates, tile);
+  const amounts = [
+    formatAmount(valueSats, network, { showsUnit: false }),
+    formatCompactAmount(valueSats, unit),
+  ];
+  const share = formatShare(valueSats, totalSats);
+  const foldedCounts = [
+    formatCount(tile.utxoCount, 'smaller UTXO'),
+    `+${formatInteger(tile.utxoCount)}`,
+  ];
+  const lines = selectFittingLines(
+    utxo ? [amounts, [share]] : [foldedCounts, [`${amounts[0]} · ${share}`, share]],
+    tile,
+  );
+  // The icons mark the flags. The outline makes a flagged tile easier to find.
+  const borderColor = utxo?.isReused || utxo?.isDust ? tones[tone] : 'transparent';
 
   return (
     <Touchable
       accessibilityLabel={describeTile(tile, formatAmount(valueSats, network))}
       onPress={onPress}
-      style={[styles.tile, { left: x, top: y, width, height, backgroundColor: fill }]}
+      style={[styles.tile, { left: x, top: y, width, height, backgroundColor: fill, borderColor }]}
     >
       {lines.map((line, lineIndex) => (
         // The tile's size is fixed. The list below has the same values at the user's text size.
@@ -79,19 +92,23 @@ function formatShare(valueSats: number, totalSats: number): string {
   return percent < 1 ? '<1%' : `${Math.round(percent)}%`;
 }
 
-/** Returns the first two of `candidates` that fit unclipped, or one in a low tile. */
-function selectFittingLines(candidates: readonly string[], { width, height }: Tile): string[] {
-  const lineCount = Math.min(2, Math.floor((height - PADDING) / LINE_HEIGHT));
-  return candidates
-    .filter(text => text.length * CHARACTER_WIDTH <= width - PADDING)
-    .slice(0, Math.max(0, lineCount));
+/** Takes for each line the first of its spellings that fits the tile, and omits it if none does. */
+function selectFittingLines(
+  spellingsByLine: readonly (readonly string[])[],
+  { width, height }: Tile,
+): string[] {
+  return spellingsByLine
+    .flatMap(
+      spellings => spellings.find(text => text.length * CHARACTER_WIDTH <= width - PADDING) ?? [],
+    )
+    .slice(0, Math.max(0, Math.floor((height - PADDING) / LINE_HEIGHT)));
 }
 
 function describeTile({ utxo, utxoCount, reusedCount, dustCount }: Tile, amount: string): string {
   const parts = utxo
     ? [`UTXO of ${amount}`, utxo.isReused && 'on a reused address', utxo.isDust && 'dust']
     : [
-        `${formatCount(utxoCount, 'small UTXO')} of ${amount} in total`,
+        `${formatCount(utxoCount, 'smaller UTXO')} of ${amount} in total`,
         reusedCount > 0 && `${formatInteger(reusedCount)} on reused addresses`,
         dustCount > 0 && `${formatInteger(dustCount)} dust`,
       ];
@@ -101,8 +118,9 @@ function describeTile({ utxo, utxoCount, reusedCount, dustCount }: Tile, amount:
 const styles = StyleSheet.create({
   tile: {
     position: 'absolute',
-    paddingLeft: PADDING,
-    paddingTop: PADDING - 1,
+    paddingLeft: PADDING - 1,
+    paddingTop: PADDING - 2,
+    borderWidth: 1,
     borderRadius: 8,
     overflow: 'hidden',
   },

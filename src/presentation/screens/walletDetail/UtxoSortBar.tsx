@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 6,
-    marginTop: -SPACING.sm,
+    marginVertical: -SPACING.md,
   },
   count: { flexGrow: 1 },
 });

@@ -5,6 +5,7 @@ function foldValues(values, ownIndexes = []) {
     values.map((valueSats, index) => ({
       index,
       valueSats,
+      peerLabel: null,
       ownAddress: ownIndexes.includes(index) ? `address ${index}` : null,
     })),
   );
