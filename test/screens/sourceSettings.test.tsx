@@ -38,8 +38,9 @@ async function openSourceSettings(options = {}) {
 }
 
 describe('form', () => {
-  it('shows an error for each missing field and saves nothing', async () => {
+  it('shows an error for each invalid field and saves nothing', async () => {
     const app = await openSourceSettings({ source: null });
+    fillField('Port', '65536');
 
     await press('Save');
 
@@ -103,7 +104,7 @@ describe('form', () => {
     const app = await openSourceSettings({ source: null });
     await press('Direct');
 
-    await press('Choose a public server');
+    await press('Public servers');
     await pressText('Blockstream');
 
     expect(getField('Host')).toHaveDisplayValue('electrum.blockstream.info');

@@ -68,7 +68,7 @@ export const scenes: Scene[] = [
       await phone.capturePictures('home');
       await openSettings(phone);
       await phone.capturePictures('form');
-      await phone.tap('Choose a public server');
+      await phone.tap('Public servers');
       await phone.capturePictures('suggestions');
       await phone.tap('Cancel', 'Test');
       await phone.waitForText('Connected through Tor');
@@ -98,6 +98,14 @@ export const scenes: Scene[] = [
       session.network.server.interceptRequest = () => ({ action: 'disconnect' });
     },
     runSteps: phone => testSource(phone, 'The server closed the connection.'),
+  },
+  {
+    name: 'source-connecting',
+    startingState: 'no_wallets',
+    async setUp({ session }) {
+      session.network.server.interceptRequest = () => ({ action: 'stall' });
+    },
+    runSteps: phone => testSource(phone, 'Connecting…'),
   },
   {
     name: 'source-stale-tip',

@@ -1,8 +1,8 @@
-import { Buffer } from 'buffer';
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { AppError } from '../../domain/errors/AppError';
 
 const LINE_FEED = 0x0a;
-export const MAX_LINE_BYTE_COUNT = 16 * 1024 * 1024;
+const MAX_LINE_BYTE_COUNT = 16 * 1024 * 1024;
 
 /** Splits a byte stream into lines. Each byte is scanned once and decoded once. */
 export class LineFramer {
@@ -15,9 +15,7 @@ export class LineFramer {
     let start = 0;
     for (let end = chunk.indexOf(LINE_FEED); end >= 0; end = chunk.indexOf(LINE_FEED, start)) {
       this.addPart(chunk.subarray(start, end));
-      lines.push(Buffer.concat(this.parts, this.byteCount).toString('utf8'));
-      this.parts = [];
-      this.byteCount = 0;
+      lines.push(utf8toStringLoose(this.takeLineBytes()));
       start = end + 1;
     }
     if (start < chunk.length) {
@@ -32,5 +30,17 @@ export class LineFramer {
       throw new AppError('response_too_large', `a line exceeds ${MAX_LINE_BYTE_COUNT} bytes`);
     }
     this.parts.push(part);
+  }
+
+  private takeLineBytes(): Uint8Array {
+    const bytes = new Uint8Array(this.byteCount);
+    let offset = 0;
+    for (const part of this.parts) {
+      bytes.set(part, offset);
+      offset += part.length;
+    }
+    this.parts = [];
+    this.byteCount = 0;
+    return bytes;
   }
 }

@@ -1,4 +1,4 @@
-export const MAX_WINDOW_SIZE = 500;
+const MAX_WINDOW_SIZE = 500;
 /** A fully throttled ElectrumX answers one request in 2.5 s, and fails any that waits for 30 s. */
 const MIN_WINDOW_SIZE = 8;
 /** Above the 1 s for which ElectrumX buffers its output, and above the jitter of a Tor circuit. */

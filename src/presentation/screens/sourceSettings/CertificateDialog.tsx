@@ -18,7 +18,7 @@ function explainProblem({
   systemTrusted,
 }: CertificateProblem): string {
   if (!hasChanged) {
-    return 'Your phone does not recognise it, which is usual for a node at home. Compare the fingerprint with the one on the server.';
+    return 'Your phone does not recognise it, which is usual for home nodes and some public servers. Compare the fingerprint with the server’s own.';
   }
   if (systemTrusted) {
     return 'It is not the one you approved, but your phone trusts its issuer. If you trust it, renewals will be accepted too.';

@@ -14,17 +14,10 @@ const MAX_VISIBLE_HOST_LENGTH = 28;
 interface EndpointFieldsProps {
   readonly form: SourceForm;
   readonly target: 'server' | 'proxy';
-  readonly hostPlaceholder: string;
-  readonly portPlaceholder: string;
 }
 
 /** A host and a port side by side, with their errors at full width below them. */
-export function EndpointFields({
-  form,
-  target,
-  hostPlaceholder,
-  portPlaceholder,
-}: EndpointFieldsProps): ReactElement {
+export function EndpointFields({ form, target }: EndpointFieldsProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const isProxy = target === 'proxy';
   const host = useController({ control: form.control, name: isProxy ? 'proxyHost' : 'host' });
@@ -37,7 +30,7 @@ export function EndpointFields({
         <TextField
           ref={host.field.ref}
           label={isProxy ? 'Tor proxy host' : 'Host'}
-          placeholder={hostPlaceholder}
+          placeholder="Name or IP address"
           value={host.field.value}
           isInvalid={host.fieldState.invalid}
           isVerbatim
@@ -49,7 +42,6 @@ export function EndpointFields({
           ref={port.field.ref}
           label="Port"
           accessibilityLabel={isProxy ? 'Tor proxy port' : 'Port'}
-          placeholder={portPlaceholder}
           value={port.field.value}
           isInvalid={port.fieldState.invalid}
           keyboardType="number-pad"

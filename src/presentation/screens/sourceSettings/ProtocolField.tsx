@@ -12,7 +12,7 @@ const PROTOCOL_OPTIONS = [
 ];
 
 function PlainConnectionNote({ values }: { readonly values: SourceFormValues }): ReactElement {
-  if (isOnionHost(values.host)) {
+  if (hasProxy(values) && isOnionHost(values.host)) {
     return (
       <Text variant="caption" tone="secondary">
         Tor encrypts the connection to an onion address.
@@ -22,7 +22,7 @@ function PlainConnectionNote({ values }: { readonly values: SourceFormValues }):
   if (values.mode === 'own' && !hasProxy(values)) {
     return (
       <Text variant="caption" tone="secondary">
-        Not encrypted. Use it only on your home network or a VPN.
+        Not encrypted. Use it only at home or over a VPN.
       </Text>
     );
   }

@@ -24,14 +24,7 @@ export function ProxyFields({ form }: { readonly form: SourceForm }): ReactEleme
           />
         </ListCard>
       )}
-      {hasProxy(values) && (
-        <EndpointFields
-          form={form}
-          target="proxy"
-          hostPlaceholder="127.0.0.1"
-          portPlaceholder="9050"
-        />
-      )}
+      {hasProxy(values) && <EndpointFields form={form} target="proxy" />}
       {hasProxy(values) && Platform.OS === 'ios' && (
         <Notice tone="secondary" title="Tor on iPhone" message={IOS_TOR_MESSAGE} />
       )}

@@ -1,14 +1,16 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   listSuggestedServers,
   type SuggestedServer,
 } from '../../../core/domain/source/publicServers';
 import { elideMiddle } from '../../../shared/format/identifier';
+import { SPACING } from '../../../shared/theme/layout';
 import { ActionSheet, type SheetAction } from '../../components/base/ActionSheet';
 import { Button } from '../../components/base/Button';
-import { ButtonRow } from '../../components/base/ButtonRow';
 import { ErrorNotice } from '../../components/base/ErrorNotice';
 import { showErrorToast } from '../../components/base/toast';
+import { WrapRow } from '../../components/base/WrapRow';
 import { ScannerModal } from '../../components/ScannerModal';
 import { SecretNotice } from '../../components/SecretNotice';
 import { useServices } from '../../hooks/useServices';
@@ -46,30 +48,25 @@ export function ServerShortcuts({ form }: { readonly form: SourceForm }): ReactE
 
   return (
     <>
-      {form.isSecretRejected && <SecretNotice />}
-      {form.connectionStringError !== null && <ErrorNotice error={form.connectionStringError} />}
-      {suggestions.length > 0 && (
+      <WrapRow style={styles.links}>
+        {suggestions.length > 0 && (
+          <Button
+            variant="link"
+            icon="format-list-bulleted"
+            label="Public servers"
+            onPress={() => setOpenModal('suggestions')}
+          />
+        )}
+        <Button variant="link" icon="content-paste" label="Paste" onPress={pasteConnectionString} />
         <Button
-          variant="secondary"
-          icon="format-list-bulleted"
-          label="Choose a public server"
-          onPress={() => setOpenModal('suggestions')}
-        />
-      )}
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          icon="content-paste"
-          label="Paste"
-          onPress={pasteConnectionString}
-        />
-        <Button
-          variant="secondary"
+          variant="link"
           icon="qrcode-scan"
           label="Scan QR"
           onPress={() => setOpenModal('scanner')}
         />
-      </ButtonRow>
+      </WrapRow>
+      {form.isSecretRejected && <SecretNotice />}
+      {form.connectionStringError !== null && <ErrorNotice error={form.connectionStringError} />}
       <ActionSheet
         isVisible={openModal === 'suggestions'}
         title="Not contacted until you test or save"
@@ -86,3 +83,8 @@ export function ServerShortcuts({ form }: { readonly form: SourceForm }): ReactE
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The links' touch targets already provide the vertical spacing.
+  links: { columnGap: SPACING.lg, rowGap: 0, marginTop: -SPACING.md, marginBottom: -SPACING.sm },
+});

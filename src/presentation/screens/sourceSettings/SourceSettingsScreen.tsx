@@ -44,10 +44,13 @@ export function SourceSettingsScreen({
 
   const scrollRef = useRef<ScrollView>(null);
   useEffect(() => {
-    if (testStatus !== 'idle') {
-      Keyboard.dismiss();
-      scrollRef.current?.scrollToEnd();
+    if (testStatus === 'idle') {
+      return undefined;
     }
+    Keyboard.dismiss();
+    // The native scroll view has the result's height only in the next frame.
+    const frame = requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+    return () => cancelAnimationFrame(frame);
   }, [testStatus]);
 
   async function leaveScreen(): Promise<void> {
@@ -99,12 +102,7 @@ export function SourceSettingsScreen({
         />
       )}
       <ModeSelector mode={config.mode} onChange={mode => form.updateValues({ mode })} />
-      <EndpointFields
-        form={form}
-        target="server"
-        hostPlaceholder={config.mode === 'own' ? 'umbrel.local' : 'electrum.example.org'}
-        portPlaceholder={config.useTls ? '50002' : '50001'}
-      />
+      <EndpointFields form={form} target="server" />
       <ServerShortcuts form={form} />
       <ProtocolField form={form} />
       <ProxyFields form={form} />

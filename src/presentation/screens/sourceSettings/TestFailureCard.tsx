@@ -33,18 +33,21 @@ interface TestFailureCardProps {
   readonly error: ErrorRecord;
 }
 
-/** The error with its advice, and the steps of the connection up to the one that failed. */
+/** The error with its advice, and the step of the connection that failed. */
 export function TestFailureCard({ config, error }: TestFailureCardProps): ReactElement {
   const failedStep = STEPS_BY_ERROR_CODE[error.code] ?? 'Electrum';
   const steps = listSteps(config);
-  const passedSteps = steps.slice(0, Math.max(0, steps.indexOf(failedStep)));
+  const failedIndex = steps.indexOf(failedStep);
   return (
     <ErrorNotice error={describeErrorRecord(error)}>
       <WrapRow accessible accessibilityLabel={`Failed step: ${failedStep}`} style={styles.steps}>
-        {passedSteps.map(step => (
+        {steps.slice(0, failedIndex).map(step => (
           <Badge key={step} label={step} icon="check" tone="primary" />
         ))}
         <Badge label={failedStep} icon="close" tone="high" />
+        {steps.slice(failedIndex + 1).map(step => (
+          <Badge key={step} label={step} icon="minus" tone="secondary" />
+        ))}
       </WrapRow>
     </ErrorNotice>
   );

@@ -8,6 +8,7 @@ import {
 import type { Endpoint, SourceConfig, SourceMode } from '../../../core/domain/source/types';
 import { describeError } from '../../errors/describeError';
 
+const DEFAULT_TLS_PORT = 50002;
 /** Where Orbot and the Tor daemon listen. */
 const DEFAULT_PROXY: Endpoint = { host: '127.0.0.1', port: 9050 };
 
@@ -32,7 +33,7 @@ export function createFormValues(
   return {
     mode: onboardingMode ?? source?.mode ?? 'own',
     host: source?.host ?? '',
-    port: source === null ? '' : String(source.port),
+    port: String(source?.port ?? DEFAULT_TLS_PORT),
     useTls: source?.useTls ?? true,
     isOwnServerProxied: source?.mode === 'own' && source.proxy !== null,
     proxyHost: proxy.host,

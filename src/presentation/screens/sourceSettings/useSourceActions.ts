@@ -109,7 +109,7 @@ export function useSourceActions(
       await (systemTrusted
         ? source.approveSystemTrust(endpoint)
         : source.approveCertificate(endpoint, fingerprint));
-      void sync.syncAll();
+      sync.syncAll().catch(showErrorToast);
       await review.onApproved();
     } catch (error) {
       showErrorToast(error);
