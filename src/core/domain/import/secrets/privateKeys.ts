@@ -7,8 +7,9 @@ const SECRET_UR = /\bur:(?:crypto-)?(?:seed|bip39|sskr|prvkeys|prvkey-base)\//i;
 
 /** Forms with a distinctive prefix. None needs a valid checksum or its full length. */
 const PREFIXED_SECRETS: readonly RegExp[] = [
-  // An extended private key, inside other characters or with its case changed.
+  // An extended private key: inside other characters, in groups, or with its case changed.
   /[xyzYZtuvUV]prv[0-9A][0-9A-Za-z]{3}/,
+  /[xyzYZtuvUV]prv(?:[\s-]{0,4}[1-9A-HJ-NP-Za-km-z]){60}/,
   /\b[xyztuv]prv[0-9a-z]{20}/i,
   // BIP-38.
   /\b6P[0-9A-Za-z]{50,60}\b/,
@@ -27,6 +28,9 @@ const PREFIXED_SECRETS: readonly RegExp[] = [
 const LONG_BASE64 = /[0-9A-Za-z+/]{80,}/g;
 const WIF_WITH_TYPING_ERRORS = /^[59KLc][0-9A-Za-z]{47,53}$/;
 const WIF = /^(?:[59][1-9A-HJ-NP-Za-km-z]{50}|[KLc][1-9A-HJ-NP-Za-km-z]{51})$/;
+/** The 52 or 51 characters from the start of a word, whatever breaks or spaces they have. */
+const SPACED_WIF_CANDIDATE =
+  /\b(?=([KLc](?:[\s-]{0,8}[1-9A-HJ-NP-Za-km-z]){51}|[59](?:[\s-]{0,8}[1-9A-HJ-NP-Za-km-z]){50}))/g;
 const MINI_KEY = /^S[1-9A-HJ-NP-Za-km-z]{21,39}$/;
 const RAW_HEX = /^(?:0x)?(?:(?:[0-9a-f]{8}){4,8}|[0-9a-f]{128})$/i;
 
@@ -42,8 +46,11 @@ function isRandomMixedCase(token: string): boolean {
   return /[a-z]/.test(token) && /.[A-Z]/.test(token) && wordLength < token.length * MAX_WORD_SHARE;
 }
 
-function isValidWif(token: string): boolean {
-  return WIF.test(token) && decodeBase58Check(token) !== null;
+/** Joined words can imitate a key, so one that was split must have a valid checksum. */
+function containsValidWif(text: string): boolean {
+  return Array.from(text.matchAll(SPACED_WIF_CANDIDATE), ([, candidate = '']) =>
+    candidate.replace(/[\s-]/g, ''),
+  ).some(candidate => /.[A-Z]/.test(candidate) && decodeBase58Check(candidate) !== null);
 }
 
 function isMiniKey(token: string): boolean {
@@ -62,12 +69,10 @@ export function isSecretUr(frame: string): boolean {
 }
 
 export function containsPrivateKey(text: string): boolean {
-  // Joining ordinary words can imitate a key, so a key that was split must have a valid checksum.
-  const joinedTexts = [text.replace(/[\r\n]/g, ''), text.replace(/[\s-]/g, '')];
   return (
     PREFIXED_SECRETS.some(pattern => pattern.test(text)) ||
-    listTokens(text).some(token => isPrivateKeyToken(token) || isValidWif(token)) ||
-    joinedTexts.flatMap(listTokens).some(isValidWif)
+    listTokens(text).some(isPrivateKeyToken) ||
+    containsValidWif(text)
   );
 }
 
