@@ -67,9 +67,9 @@ export class FakeChain {
   private nextSerialNumber = 0;
 
   constructor({ network = 'mainnet', tipHeight = 800_000, tipTime }: FakeChainOptions = {}) {
-    this.blocks = new BlockStore(network);
-    const defaultTipTime = Math.floor(Date.now() / 1000) - 10 * BLOCK_INTERVAL_SECONDS;
-    this.mineToHeight(tipHeight, tipTime ?? defaultTipTime);
+    const time = tipTime ?? Math.floor(Date.now() / 1000) - 10 * BLOCK_INTERVAL_SECONDS;
+    this.blocks = new BlockStore(network, { height: tipHeight, time });
+    this.mineToHeight(tipHeight, time);
   }
 
   static fromSnapshot(snapshot: ChainSnapshot): FakeChain {
@@ -153,7 +153,7 @@ export class FakeChain {
   /** Replaces the whole chain and mempool. */
   loadSnapshot(snapshot: ChainSnapshot): void {
     this.applyChanges(() => {
-      this.blocks = new BlockStore('regtest');
+      this.blocks = new BlockStore('regtest', this.tip);
       this.index.removeAllTransactions();
       for (const { height, headerHex, transactions } of snapshot.blocks) {
         const txids = transactions.map(rawHex => this.addRawTransaction(rawHex));

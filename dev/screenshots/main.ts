@@ -66,11 +66,17 @@ async function captureScreenshots(): Promise<void> {
     sessionFactory.sessions.get(sessionId),
   );
   const browser = await launchChromium();
-  const { baseUrl } = server;
-  const context = { browser, baseUrl, sessionFactory, outputDirectory: OUTPUT_DIRECTORY };
-  await Promise.all(
-    Array.from({ length: CONCURRENT_PAGE_COUNT }, () => drainQueue(queue, context)),
-  );
+  const runWorker = async (): Promise<void> => {
+    const browserContext = await browser.newContext({
+      baseURL: server.baseUrl,
+      deviceScaleFactor: 2,
+      colorScheme: 'dark',
+    });
+    // A blank tab keeps the window open between scenes, and a tab opens faster than a window.
+    await browserContext.newPage();
+    await drainQueue(queue, { browserContext, sessionFactory, outputDirectory: OUTPUT_DIRECTORY });
+  };
+  await Promise.all(Array.from({ length: CONCURRENT_PAGE_COUNT }, runWorker));
   await browser.close();
   await server.close();
   console.log(`The pictures are in ${OUTPUT_DIRECTORY}`);

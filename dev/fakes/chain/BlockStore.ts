@@ -26,7 +26,11 @@ export class BlockStore {
   /** Makes the hash of a block differ from that of the block that it replaces. */
   private nextNonce = 1;
 
-  constructor(network: ChainNetwork) {
+  /** Placeholder times are extrapolated from `referenceBlock`. */
+  constructor(
+    network: ChainNetwork,
+    private readonly referenceBlock: Pick<FakeBlock, 'height' | 'time'>,
+  ) {
     this.addBlock(parseBlock(0, GENESIS_HEADERS[network], []));
   }
 
@@ -62,7 +66,8 @@ export class BlockStore {
   }
 
   private buildPlaceholder(height: number): FakeBlock {
-    const time = this.getBlock(0).time + height * BLOCK_INTERVAL_SECONDS;
+    const time =
+      this.referenceBlock.time + (height - this.referenceBlock.height) * BLOCK_INTERVAL_SECONDS;
     return buildBlock({ height, time, txids: [], previousHash: ZERO_HASH }, 0);
   }
 }

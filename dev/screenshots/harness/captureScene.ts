@@ -1,12 +1,12 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Browser, Page } from 'playwright-core';
+import type { BrowserContext, Page } from 'playwright-core';
 import { formatPhonePath } from '../../preview/phone/phoneControls';
 import { PhoneDriver } from './PhoneDriver';
 import type { Scene } from './Scene';
 import type { SessionFactory } from './SessionFactory';
 
-const STEP_TIMEOUT_MS = 15_000;
+const STEP_TIMEOUT_MS = 30_000;
 /** react-native-modal logs these under react-native-web only. */
 const IGNORED_CONSOLE_ERRORS = /BackHandler is not supported|Accessing element\.ref/;
 
@@ -19,8 +19,7 @@ export const LAYOUTS = {
 export type LayoutName = keyof typeof LAYOUTS;
 
 export interface CaptureContext {
-  readonly browser: Browser;
-  readonly baseUrl: string;
+  readonly browserContext: BrowserContext;
   readonly sessionFactory: SessionFactory;
   readonly outputDirectory: string;
 }
@@ -29,18 +28,17 @@ export interface CaptureContext {
 export async function captureScene(
   scene: Scene,
   layoutName: LayoutName,
-  { browser, baseUrl, sessionFactory, outputDirectory }: CaptureContext,
+  { browserContext, sessionFactory, outputDirectory }: CaptureContext,
 ): Promise<string[]> {
   const { width, height, fontScale } = LAYOUTS[layoutName];
   const formatPicturePath = (suffix: string, ending: string): string => {
     const parts = [scene.name, suffix, layoutName === 'regular' ? '' : layoutName, ending];
     return join(outputDirectory, `${parts.filter(Boolean).join('-')}.png`);
   };
-  const page = await browser.newPage({
-    baseURL: baseUrl,
-    viewport: { width, height: layoutName === 'regular' ? (scene.height ?? height) : height },
-    deviceScaleFactor: 2,
-    colorScheme: 'dark',
+  const page = await browserContext.newPage();
+  await page.setViewportSize({
+    width,
+    height: layoutName === 'regular' ? (scene.height ?? height) : height,
   });
   const problems = collectConsoleErrors(page);
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
