@@ -42,7 +42,8 @@ export function NoteDialog({
   const excessCount = characterCount - MAX_NOTE_LENGTH;
   const lengthError =
     excessCount > 0 ? `Too long by ${formatCount(excessCount, 'character')}.` : null;
-  const isDeletion = characterCount === 0 && savedText !== '';
+  // A field that the secret guard cleared is not a request to delete the saved note.
+  const isDeletion = characterCount === 0 && savedText !== '' && !isSecretRejected;
 
   function closeDialog(): void {
     setStatus('editing');
@@ -87,8 +88,7 @@ export function NoteDialog({
       <Button variant="secondary" label="Cancel" onPress={requestClose} />
       <Button
         label={isDeletion ? 'Delete note' : 'Save note'}
-        // A field that the secret guard cleared is not a request to delete the saved note.
-        isDisabled={isSecretRejected || excessCount > 0 || (characterCount === 0 && !isDeletion)}
+        isDisabled={excessCount > 0 || (characterCount === 0 && !isDeletion)}
         isLoading={status === 'saving'}
         onPress={() => void saveNote()}
       />

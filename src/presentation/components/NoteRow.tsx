@@ -15,12 +15,21 @@ interface NoteRowProps {
 
 /** A note and what it is attached to. */
 export function NoteRow({ note, walletLabel, onPress, children }: NoteRowProps): ReactElement {
-  const refText = `${REF_TYPE_NAMES[note.refType]} ${elideRef(note)}`;
+  const typeName = REF_TYPE_NAMES[note.refType];
   return (
     <ListRow
       leading={<Icon name="note-text-outline" size={22} tone="accent" />}
       title={<Text>{note.text}</Text>}
-      subtitle={walletLabel === undefined ? refText : `${walletLabel} · ${refText}`}
+      subtitle={
+        <>
+          <Text variant="caption" tone="secondary">
+            {walletLabel === undefined ? typeName : `${typeName} in ${walletLabel}`}
+          </Text>
+          <Text variant="monoSmall" tone="secondary">
+            {elideRef(note)}
+          </Text>
+        </>
+      }
       showsChevron={onPress !== undefined}
       onPress={onPress}
     >

@@ -13,7 +13,7 @@ export const NOTE_ERROR_TEXTS: ErrorTexts<NoteErrorCode> = {
     advice: 'Nothing was changed. Split the file between two lines and paste one part at a time.',
   },
   labels_malformed: ({ lineNumber }) => ({
-    message: `Line ${lineNumber} is not a BIP-329 label, and no other line is.`,
+    message: `No label could be read, from line ${lineNumber} on.`,
     advice: 'Nothing was changed. Export the labels as BIP-329 (a .jsonl file), not as CSV.',
   }),
 };

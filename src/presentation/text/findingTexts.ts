@@ -119,11 +119,11 @@ function describeMergedInputs(finding: FindingItem): FindingText {
   const date = describeFindingDate(finding);
   return finding.hasForeignInputs
     ? {
-        title: `${addresses} in a joint transaction`,
-        explanation: `${date}. Other people added inputs too, so observers cannot be sure that yours share an owner. Keep the resulting coins apart from your others.`,
+        title: `${addresses} in a joint spend`,
+        explanation: `${date}. Others added inputs too, so observers cannot be sure yours share an owner. Keep its coins apart.`,
       }
     : {
         title: `${addresses} spent together`,
-        explanation: `${date}. Anyone can now guess that they share an owner. Check links before you combine coins.`,
+        explanation: `${date}. Anyone can now guess they share an owner. Check links next time.`,
       };
 }

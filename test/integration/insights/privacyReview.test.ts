@@ -46,7 +46,7 @@ describe('finding reviews', () => {
 });
 
 describe('privacy overview', () => {
-  it('folds more than three findings of one kind and lists them in pages', async () => {
+  it('folds many findings of one kind and lists them in pages', async () => {
     const { services, walletId, payReceiveIndex, syncOnce } = await setUpInsights();
     const outpoints = [0, 1, 2, 3].map(index => `${payReceiveIndex(index, 546)}:0`);
     await syncOnce();

@@ -8,7 +8,7 @@ import type {
 } from '../ports/findingRepository';
 import type { PageRequest } from '../ports/page';
 
-const MAX_UNFOLDED_COUNT = 3;
+const MAX_UNFOLDED_COUNT = 2;
 const SEVERITY_ORDER: readonly Severity[] = ['high', 'warn', 'info'];
 
 export interface OverviewGroup extends FindingGroup {

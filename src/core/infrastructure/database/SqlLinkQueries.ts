@@ -1,18 +1,20 @@
 import type { LinkData, LinkQueries } from '../../application/ports/linkQueries';
 import type { SpendingTransaction } from '../../domain/privacy/AddressClusters';
 import type { AddressNote, LinkUtxo } from '../../domain/privacy/linkCheck';
-import { IS_REUSED_ADDRESS } from './addressItemSql';
 import type { Database, SqlExecutor } from './Database';
 
 export class SqlLinkQueries implements LinkQueries {
   constructor(private readonly database: Database) {}
 
   loadLinkData(walletId: string): Promise<LinkData> {
-    return this.database.runTransaction(async executor => ({
-      transactions: await loadSpendingTransactions(executor, walletId),
-      utxos: await loadUtxos(executor, walletId),
-      notes: await loadAddressNotes(executor, walletId),
-    }));
+    return this.database.runTransaction(async executor => {
+      const notes = await loadAddressNotes(executor, walletId);
+      return {
+        transactions: await loadSpendingTransactions(executor, walletId),
+        utxos: await loadUtxos(executor, walletId, notes),
+        notes,
+      };
+    });
   }
 }
 
@@ -35,20 +37,31 @@ async function loadSpendingTransactions(
   }));
 }
 
-async function loadUtxos(executor: SqlExecutor, walletId: string): Promise<LinkUtxo[]> {
-  const rows = await executor.query<Omit<LinkUtxo, 'isReused'> & { isReused: number }>(
-    `SELECT txid || ':' || vout AS outpoint, address, value_sats AS valueSats,
-      address IN (SELECT a.address FROM addresses a WHERE a.wallet_id = ? AND ${IS_REUSED_ADDRESS})
-        AS isReused,
-      (SELECT text FROM notes
-        WHERE wallet_id = u.wallet_id AND ref_type = 'utxo' AND ref_id = u.txid || ':' || u.vout
-      ) AS note
-    FROM utxos u
-    WHERE wallet_id = ?
-    ORDER BY value_sats DESC, txid DESC, vout DESC`,
-    [walletId, walletId],
+/** Looking up notes and reuse in memory costs less than two index lookups per UTXO. */
+async function loadUtxos(
+  executor: SqlExecutor,
+  walletId: string,
+  notes: readonly AddressNote[],
+): Promise<LinkUtxo[]> {
+  const reusedRows = await executor.query<{ address: string }>(
+    "SELECT ref_id AS address FROM findings WHERE kind = 'address_reuse' AND wallet_id = ?",
+    [walletId],
   );
-  return rows.map(row => ({ ...row, isReused: row.isReused === 1 }));
+  const rows = await executor.query<Pick<LinkUtxo, 'outpoint' | 'address' | 'valueSats'>>(
+    // The unary plus selects a table scan and a sort, which is faster than utxos_by_value here.
+    `SELECT txid || ':' || vout AS outpoint, address, value_sats AS valueSats
+    FROM utxos WHERE wallet_id = ? ORDER BY +value_sats DESC, outpoint`,
+    [walletId],
+  );
+  const reusedAddresses = new Set(reusedRows.map(row => row.address));
+  const textByRefId = new Map(notes.map(note => [note.refId, note.text]));
+  return rows.map(({ outpoint, address, valueSats }) => ({
+    outpoint,
+    address,
+    valueSats,
+    isReused: reusedAddresses.has(address),
+    note: textByRefId.get(outpoint) ?? null,
+  }));
 }
 
 /** The note of a spent output counts too: it tells where the coins of its cluster came from. */

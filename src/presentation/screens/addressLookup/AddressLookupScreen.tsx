@@ -108,7 +108,7 @@ export function AddressLookupScreen({
         phone and asks no server.
       </Text>
       <TextField
-        label="Address or bitcoin: link"
+        label="Address or payment link"
         placeholder="bc1q…"
         multiline
         isMono

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { FindingItem } from '../../../core/application/ports/findingRepository';
 import { SPACING } from '../../../shared/theme/layout';
-import { IconButton } from '../../components/base/IconButton';
+import { Button } from '../../components/base/Button';
 import { ListRow } from '../../components/base/ListRow';
 import { Text } from '../../components/base/Text';
 import { useOpenRef } from '../../hooks/useOpenRef';
@@ -43,10 +43,11 @@ export function CompactFindingRow({ walletId, finding }: CompactFindingRowProps)
           onPress={() => openRef(finding)}
         />
       </View>
-      <IconButton
-        icon={isReviewed ? 'undo' : 'check-circle-outline'}
-        tone="accent"
-        label={`${isReviewed ? 'Reopen' : 'Mark reviewed'}: ${refText}`}
+      <Button
+        variant="link"
+        icon={isReviewed ? 'undo' : 'check'}
+        label={isReviewed ? 'Reopen' : 'Mark'}
+        accessibilityLabel={`${isReviewed ? 'Reopen' : 'Mark reviewed'}: ${refText}`}
         onPress={() => setReviewed({ walletId, kind, refId }, !isReviewed)}
       />
     </View>
@@ -54,6 +55,6 @@ export function CompactFindingRow({ walletId, finding }: CompactFindingRowProps)
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.lg },
   finding: { flex: 1 },
 });

@@ -70,8 +70,7 @@ export function LinkCheckScreen({ navigation, route }: ScreenProps<'LinkCheck'>)
       title={TITLE}
       header={
         <Text tone="secondary">
-          Select the UTXOs that you plan to spend together. Those in one group are likely linked
-          already.
+          Select UTXOs you plan to spend together. Those in one group are likely linked already.
         </Text>
       }
       sections={sections}

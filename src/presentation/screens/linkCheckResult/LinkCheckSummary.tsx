@@ -81,7 +81,11 @@ export function LinkCheckSummary({ check, network }: LinkCheckSummaryProps): Rea
         <Notice
           tone="warn"
           icon="repeat"
-          title={formatCount(reusedCount, 'is on a reused address', 'are on reused addresses')}
+          title={formatCount(
+            reusedCount,
+            'UTXO is on a reused address',
+            'UTXOs are on reused addresses',
+          )}
           message="Everyone who paid such an address would likely know that this spend is yours."
         />
       )}

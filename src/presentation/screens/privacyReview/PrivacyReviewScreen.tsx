@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { findOldestSyncTime } from '../../../core/domain/wallet/networkTotals';
 import { ErrorNotice } from '../../components/base/ErrorNotice';
 import { ListCard } from '../../components/base/ListCard';
+import { OfflineBanner } from '../../components/base/OfflineBanner';
 import { Screen } from '../../components/base/Screen';
 import { Section } from '../../components/base/Section';
 import { SkeletonRows } from '../../components/base/SkeletonRows';
@@ -35,6 +37,7 @@ export function PrivacyReviewScreen(): ReactElement {
   const reviewedGroups = overview.groups.filter(group => group.isReviewed);
   return (
     <Screen title="Privacy review">
+      <OfflineBanner lastSyncAt={findOldestSyncTime(wallets)} />
       <SeverityCounts counts={overview.openCounts} />
       <Section variant="label" title="Connection">
         <FindingsCard

@@ -8,7 +8,7 @@ import { Section } from '../../components/base/Section';
 const HINTS: readonly { icon: IconName; title: string; subtitle: string }[] = [
   { icon: 'pound', title: 'Transaction ID', subtitle: 'The whole ID or its first characters' },
   { icon: 'at', title: 'Address', subtitle: 'Any part of yours, or a whole one you paid' },
-  { icon: 'note-text-outline', title: 'Note', subtitle: 'Any words from your notes' },
+  { icon: 'note-text-outline', title: 'Note', subtitle: 'Any part of its text' },
   { icon: 'bitcoin', title: 'Amount', subtitle: 'In BTC or sats, with or without the fee' },
 ];
 
