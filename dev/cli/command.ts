@@ -41,5 +41,5 @@ export function parseChoice<Choice extends string>(
 export function parseScriptTypeOption(value: string | undefined): ScriptType | undefined {
   return value === undefined
     ? undefined
-    : parseChoice('script-type', value, [...SINGLE_KEY_SCRIPT_TYPES, 'multi']);
+    : parseChoice<ScriptType>('script-type', value, [...SINGLE_KEY_SCRIPT_TYPES, 'multi']);
 }
