@@ -36,11 +36,11 @@ export async function compileToBytecode(code: string): Promise<number | null> {
 }
 
 /**
- * Bundles `entryFile` with Metro and runs it on the Hermes VM, after `vm/globals.ts`. Like
- * index.js, `entryFile` imports src/polyfills.ts itself. Returns what it wrote with `console.log`,
+ * Bundles `entryFile` with Metro and runs it on the Hermes VM, after `vm/globals.ts` and the
+ * script `prelude`. Like index.js, `entryFile` imports src/polyfills.ts itself. Returns what it wrote with `console.log`,
  * or null without a binary. Rejects on an uncaught exception or an unhandled rejection.
  */
-export async function runOnHermes(entryFile: string): Promise<string | null> {
+export async function runOnHermes(entryFile: string, prelude: string = ''): Promise<string | null> {
   const vm = findBinary(VM_DIRECTORY, 'hermes');
   if (vm === null) {
     return null;
@@ -49,7 +49,7 @@ export async function runOnHermes(entryFile: string): Promise<string | null> {
   const program = await buildBundle(entryFile, 'android');
   return withTemporaryDirectory(async directory => {
     const sourceFile = path.join(directory, 'bundle.js');
-    await writeFile(sourceFile, `${globals.code}\n${program.code}`);
+    await writeFile(sourceFile, `${globals.code}\n${prelude}\n${program.code}`);
     return runProcess(vm, ['-w', '-O', '-Xmicrotask-queue', sourceFile]);
   });
 }

@@ -2,8 +2,8 @@ import {
   BENCHMARK_WALLETS,
   loadBenchmarkSnapshot,
 } from '../../../dev/benchmarks/data/benchmarkData';
+import { countRoundTrips } from '../../../dev/fakes/electrum/countRoundTrips';
 import { FakeChain } from '../../../dev/fakes/FakeChain';
-import { countRoundTrips } from '../../support/countRoundTrips';
 import {
   GET_HEADER,
   GET_HISTORY,
