@@ -94,7 +94,7 @@ export function useUtxosTab(wallet: Wallet, isActive: boolean): WalletTab {
         )}
       </>
     ),
-    emptyState: (
+    emptyState: filter !== 'all' && (
       <EmptyState icon="filter-outline" tone="secondary" title={EMPTY_TITLES[filter]}>
         <Button variant="link" label="Clear filter" onPress={() => setFilter('all')} />
       </EmptyState>
