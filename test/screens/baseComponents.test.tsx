@@ -4,6 +4,10 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { createStore } from 'zustand/vanilla';
 import { Amount } from '../../src/presentation/components/base/Amount';
+import {
+  computeBalanceFontSize,
+  computeMaxRowFontScale,
+} from '../../src/presentation/components/base/amountSize';
 import { Button } from '../../src/presentation/components/base/Button';
 import { Dialog } from '../../src/presentation/components/base/Dialog';
 import { Screen } from '../../src/presentation/components/base/Screen';
@@ -52,6 +56,26 @@ describe('Amount', () => {
     });
 
     expect(screen.getByLabelText('Amount hidden')).toHaveTextContent('•••');
+  });
+});
+
+describe('amount size', () => {
+  const LARGEST_DIGITS = '21,000,000.00 000 000';
+
+  it('keeps the balance size for an ordinary amount', () => {
+    expect(computeBalanceFontSize('0.48 215 000', { width: 390, fontScale: 1 })).toBe(38);
+  });
+
+  it('shrinks a balance of 21 million BTC on a narrow screen at any font scale', () => {
+    expect(computeBalanceFontSize(LARGEST_DIGITS, { width: 320, fontScale: 2 })).toBeLessThan(24);
+  });
+
+  it('limits the font scale of a row only for a long amount', () => {
+    const computeScale = digits =>
+      computeMaxRowFontScale({ digits, showsUnit: false, fontSize: 15 }, { width: 390 });
+
+    expect(computeScale('0.48 215 000')).toBe(2);
+    expect(computeScale(LARGEST_DIGITS)).toBeLessThan(1.6);
   });
 });
 

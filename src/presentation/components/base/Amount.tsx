@@ -1,20 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Network } from '../../../core/domain/descriptor/types';
 import type { DisplayUnit } from '../../../core/domain/preferences';
 import { formatAmount, HIDDEN_AMOUNT, splitAmount } from '../../../shared/format/amount';
 import type { Tone } from '../../../shared/theme/colors';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../../shared/theme/layout';
 import { FONTS, MAX_CONTROL_FONT_SCALE, TYPOGRAPHY } from '../../../shared/theme/typography';
 import { usePreferences } from '../../hooks/usePreferences';
+import { computeBalanceFontSize, computeMaxRowFontScale } from './amountSize';
 import { Text } from './Text';
 import { TextSpan } from './TextSpan';
 
-/** Widths in em of Inter Bold's tabular figures and separators, and of the unit at its size. */
-const DIGIT_WIDTH = 0.65;
-const SEPARATOR_WIDTH = 0.28;
-const UNIT_WIDTH = 1.2;
-const UNIT_FONT_RATIO = 0.42;
+const BALANCE_LINE_HEIGHT_RATIO = TYPOGRAPHY.balance.lineHeight / TYPOGRAPHY.balance.fontSize;
+const BALANCE_UNIT_SIZE_RATIO = 0.42;
+const SMALL_UNIT_FONT_SIZE = 12;
 
 interface AmountProps {
   readonly sats: number;
@@ -30,16 +28,6 @@ interface AmountProps {
   readonly tone?: Tone;
 }
 
-/** Returns the largest balance font size at which `text` fits on one line. */
-function computeBalanceFontSize(text: string, windowWidth: number, fontScale: number): number {
-  const digitCount = text.replace(/[\s.,]/g, '').length;
-  const separatorCount = text.length - digitCount;
-  const widthInEm = digitCount * DIGIT_WIDTH + separatorCount * SEPARATOR_WIDTH + UNIT_WIDTH;
-  const availableWidth = Math.min(windowWidth, MAX_CONTENT_WIDTH) - 2 * SPACING.screen;
-  const preferredSize = TYPOGRAPHY.balance.fontSize * Math.min(fontScale, MAX_CONTROL_FONT_SCALE);
-  return Math.floor(Math.min(preferredSize, availableWidth / widthInEm));
-}
-
 /** An amount in the preferred unit, or "•••" while balances are hidden. */
 export function Amount({
   sats,
@@ -51,11 +39,16 @@ export function Amount({
   tone = 'primary',
 }: AmountProps): ReactElement {
   const preferences = usePreferences();
-  const { width, fontScale } = useWindowDimensions();
+  const windowSize = useWindowDimensions();
 
   if (preferences.hideBalances) {
     return (
-      <Text variant={variant} tone={tone} accessibilityLabel="Amount hidden">
+      <Text
+        variant={variant}
+        tone={tone}
+        accessibilityLabel="Amount hidden"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
         {HIDDEN_AMOUNT}
       </Text>
     );
@@ -63,14 +56,12 @@ export function Amount({
 
   const format = { unit: unit ?? preferences.unit, network, isSigned };
   const { sign, leadingZeros, significantDigits, unitName } = splitAmount(sats, format);
+  const digits = sign + leadingZeros + significantDigits;
   const isBalance = variant === 'balance';
-  const fontSize = computeBalanceFontSize(
-    sign + leadingZeros + significantDigits,
-    width,
-    fontScale,
-  );
-  const balanceStyle: TextStyle = { fontSize, lineHeight: Math.round(fontSize * 1.16) };
-  const balanceUnitStyle = [styles.balanceUnit, { fontSize: fontSize * UNIT_FONT_RATIO }];
+  const fontSize = isBalance
+    ? computeBalanceFontSize(digits, windowSize)
+    : TYPOGRAPHY[variant].fontSize;
+  const unitFontSize = Math.max(fontSize * BALANCE_UNIT_SIZE_RATIO, SMALL_UNIT_FONT_SIZE);
 
   return (
     <Text
@@ -78,13 +69,17 @@ export function Amount({
       tone={tone}
       accessibilityLabel={formatAmount(sats, format)}
       allowFontScaling={!isBalance}
-      style={[styles.digits, isBalance && balanceStyle]}
+      maxFontSizeMultiplier={computeMaxRowFontScale({ digits, showsUnit, fontSize }, windowSize)}
+      style={[
+        styles.digits,
+        isBalance && { fontSize, lineHeight: Math.round(fontSize * BALANCE_LINE_HEIGHT_RATIO) },
+      ]}
     >
       {sign}
       <TextSpan tone={tone === 'primary' ? 'secondary' : tone}>{leadingZeros}</TextSpan>
       {significantDigits}
       {showsUnit && (
-        <TextSpan tone="secondary" style={isBalance ? balanceUnitStyle : styles.unit}>
+        <TextSpan tone="secondary" style={[styles.unit, { fontSize: unitFontSize }]}>
           {` ${unitName}`}
         </TextSpan>
       )}
@@ -94,6 +89,5 @@ export function Amount({
 
 const styles = StyleSheet.create({
   digits: { flexShrink: 1, fontVariant: ['tabular-nums'] },
-  unit: { fontFamily: FONTS.medium, fontSize: TYPOGRAPHY.badge.fontSize },
-  balanceUnit: { fontFamily: FONTS.semiBold, letterSpacing: 0 },
+  unit: { fontFamily: FONTS.medium, letterSpacing: 0 },
 });

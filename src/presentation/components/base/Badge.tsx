@@ -1,10 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import type { Tone } from '../../../shared/theme/colors';
 import { RADIUS, SPACING } from '../../../shared/theme/layout';
+import { MAX_FONT_SCALE } from '../../../shared/theme/typography';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+const ICON_SIZE = 13;
 
 interface BadgeProps {
   readonly label: string;
@@ -23,11 +32,12 @@ export function Badge({
   style,
 }: BadgeProps): ReactElement {
   const { tints } = useTheme();
+  const iconSize = ICON_SIZE * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
     // The outer row keeps the pill at its content's width inside a column.
     <View style={[styles.container, style]}>
       <View style={[styles.pill, { backgroundColor: tints[tone] }]}>
-        {icon === undefined ? leading : <Icon name={icon} size={13} tone={tone} />}
+        {icon === undefined ? leading : <Icon name={icon} size={iconSize} tone={tone} />}
         <Text variant="badge" tone={tone} style={styles.label}>
           {label}
         </Text>

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { Colors } from '../../../shared/theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../shared/theme/layout';
 import { MAX_CONTROL_FONT_SCALE } from '../../../shared/theme/typography';
 import { useTheme } from '../../hooks/useTheme';
+import { IsNarrowRowContext } from './ButtonRow';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -49,6 +50,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const [containerStyle, color] = getAppearance(variant, useTheme().colors);
+  const isInNarrowRow = useContext(IsNarrowRowContext);
   const isLink = variant === 'link';
   return (
     <Touchable
@@ -59,7 +61,7 @@ export function Button({
       style={[styles.button, containerStyle, style]}
     >
       {isLoading && <ActivityIndicator color={color} />}
-      {!isLoading && icon !== undefined && (
+      {!isLoading && !isInNarrowRow && icon !== undefined && (
         <Icon name={icon} size={isLink ? 16 : 20} color={color} />
       )}
       <Text

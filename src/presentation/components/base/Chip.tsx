@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { MIN_TOUCH_SIZE } from '../../../shared/theme/layout';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../shared/theme/layout';
 import { Badge } from './Badge';
 import type { IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
+    paddingVertical: SPACING.xs,
     alignItems: 'center',
     justifyContent: 'center',
   },

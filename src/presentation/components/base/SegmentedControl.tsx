@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../shared/theme/layout';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../../shared/theme/layout';
 import { MAX_CONTROL_FONT_SCALE } from '../../../shared/theme/typography';
 import { useTheme } from '../../hooks/useTheme';
 import { Text } from './Text';
@@ -31,6 +37,8 @@ export function SegmentedControl<Value>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
+  // Enlarged labels fit only when each segment is as wide as its text needs.
+  const hasEqualWidths = useWindowDimensions().fontScale <= 1;
   const isTabList = optionRole === 'tab';
   return (
     <View
@@ -48,7 +56,7 @@ export function SegmentedControl<Value>({
             aria-selected={isTabList ? isSelected : undefined}
             aria-checked={isTabList ? undefined : isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, hasEqualWidths && styles.equalSegment]}
           >
             <View style={[styles.thumb, isSelected && { backgroundColor: colors.text }]}>
               <Text
@@ -73,6 +81,7 @@ export function SegmentedControl<Value>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderWidth: 1, borderRadius: RADIUS.button },
   segment: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
-  thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.xs, borderRadius: 10 },
+  equalSegment: { flexBasis: 0 },
+  thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 2, borderRadius: 10 },
   label: { fontSize: 14 },
 });

@@ -6,7 +6,7 @@ import { Logo } from '../../components/base/Logo';
 export function LaunchScreen(): ReactElement {
   return (
     <View accessible accessibilityLabel="Opening Satglass" style={styles.screen}>
-      <Logo size={88} />
+      <Logo size={89} />
     </View>
   );
 }
