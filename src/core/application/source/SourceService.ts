@@ -94,6 +94,8 @@ export class SourceService {
   ): Promise<SourceTestResult> {
     const { connectChainSource, clock } = this.dependencies;
     const chainSource = await connectChainSource(config, NO_OP_LISTENER, signal);
+    const closeConnection = (): void => chainSource.close();
+    signal.addEventListener('abort', closeConnection);
     try {
       const requestedAt = clock.now();
       const tip = await chainSource.getTip(signal);
@@ -107,7 +109,8 @@ export class SourceService {
         testedAt,
       };
     } finally {
-      chainSource.close();
+      signal.removeEventListener('abort', closeConnection);
+      closeConnection();
     }
   }
 
