@@ -130,7 +130,7 @@ export class FakeChain {
   /** Returns a function that unsubscribes. */
   subscribe(listener: (change: ChainChange) => void): () => void {
     this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
+    return () => this.listeners.delete(listener);
   }
 
   /** Runs `operation`, then notifies the subscribers once of all that it changed. */

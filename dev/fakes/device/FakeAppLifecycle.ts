@@ -19,6 +19,6 @@ export class FakeAppLifecycle implements AppLifecycle {
 
   subscribe(listener: (status: AppStatus) => void): Unsubscribe {
     this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
+    return () => this.listeners.delete(listener);
   }
 }

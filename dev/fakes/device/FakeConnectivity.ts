@@ -15,6 +15,6 @@ export class FakeConnectivity implements Connectivity {
 
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe {
     this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
+    return () => this.listeners.delete(listener);
   }
 }

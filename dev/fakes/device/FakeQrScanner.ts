@@ -8,17 +8,7 @@ export class FakeQrScanner implements QrScanner {
   private readonly frameListeners = new Set<QrCameraProps['onFrame']>();
 
   /** Draws nothing, and passes on the text given to `emitFrame` while it is mounted. */
-  readonly Camera = ({ onFrame, onUnavailable }: QrCameraProps): null => {
-    useEffect(() => {
-      if (!this.isCameraAvailable) {
-        onUnavailable();
-        return undefined;
-      }
-      this.frameListeners.add(onFrame);
-      return () => void this.frameListeners.delete(onFrame);
-    }, [onFrame, onUnavailable]);
-    return null;
-  };
+  readonly Camera = createCamera(() => this.isCameraAvailable, this.frameListeners);
 
   get isScanning(): boolean {
     return this.frameListeners.size > 0;
@@ -32,4 +22,23 @@ export class FakeQrScanner implements QrScanner {
   emitFrame(text: string): void {
     [...this.frameListeners].forEach(listener => listener(text));
   }
+}
+
+function createCamera(
+  isAvailable: () => boolean,
+  frameListeners: Set<QrCameraProps['onFrame']>,
+): QrScanner['Camera'] {
+  return function FakeCamera({ onFrame, onUnavailable }: QrCameraProps): null {
+    useEffect(() => {
+      if (isAvailable()) {
+        frameListeners.add(onFrame);
+      } else {
+        onUnavailable();
+      }
+      return () => {
+        frameListeners.delete(onFrame);
+      };
+    }, [onFrame, onUnavailable]);
+    return null;
+  };
 }

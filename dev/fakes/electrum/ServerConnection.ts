@@ -98,7 +98,8 @@ export class ServerConnection {
       case 'write':
         return this.writer.addResponse(interception.line, request);
       case 'stall':
-        return void interception.until?.then(() => this.answerRequest(id, request));
+        void interception.until?.then(() => this.answerRequest(id, request));
+        return;
       case 'disconnect':
         return this.endConnection();
     }

@@ -34,7 +34,9 @@ export function createBridgedAdapters(
 
 function createBridgedSocket(bridge: BridgeClient, socketId: number): Socket {
   return {
-    write: bytes => void bridge.callMethod('writeBytes', socketId, base64.encode(bytes)),
+    write(bytes) {
+      void bridge.callMethod('writeBytes', socketId, base64.encode(bytes));
+    },
     readBytes: async byteCount =>
       base64.decode(await bridge.callMethod('readBytes', socketId, byteCount)),
     async upgradeToTls(serverName) {

@@ -13,7 +13,9 @@ interface Props {
 export function SampleSection({ bridge, getPhone, onStatus }: Props): ReactElement | null {
   const [samples, setSamples] = useState<Sample[]>([]);
   const [selectedName, setSelectedName] = useState('');
-  useEffect(() => void bridge.callMethod('listSamples').then(setSamples), [bridge]);
+  useEffect(() => {
+    void bridge.callMethod('listSamples').then(setSamples);
+  }, [bridge]);
 
   const sample = samples.find(({ name }) => name === selectedName) ?? samples[0];
   if (sample === undefined) {

@@ -12,7 +12,9 @@ import { Checkbox, Section } from './fields';
 
 export function ServerSection({ bridge }: { bridge: BridgeClient }): ReactElement {
   const [switches, setSwitches] = useState({ isServerSlow: false, isProxyRunning: true });
-  useEffect(() => void bridge.callMethod('getServerSwitches').then(setSwitches), [bridge]);
+  useEffect(() => {
+    void bridge.callMethod('getServerSwitches').then(setSwitches);
+  }, [bridge]);
 
   function changeSwitches(changes: Partial<ServerSwitches>): void {
     setSwitches({ ...switches, ...changes });

@@ -13,7 +13,9 @@ const ScaleLimitContext = createContext(Infinity);
  * text as a phone does, honouring `allowFontScaling` and `maxFontSizeMultiplier`.
  */
 export function emulateFontScale(fontScale: number): void {
-  const reportFontScale = (): void => void Object.assign(Dimensions.get('window'), { fontScale });
+  const reportFontScale = (): void => {
+    Object.assign(Dimensions.get('window'), { fontScale });
+  };
   reportFontScale();
   Dimensions.addEventListener('change', reportFontScale);
 
