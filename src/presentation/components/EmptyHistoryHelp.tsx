@@ -34,7 +34,7 @@ export function EmptyHistoryHelp({ wallet }: { readonly wallet: Wallet }): React
         <ListRow
           title="First address"
           subtitle="It must match the first receive address in your signing wallet."
-          leading={<IconTile icon="numeric-0-box-outline" />}
+          leading={<IconTile icon="eye-check-outline" />}
           showsChevron
           onPress={() => navigation.navigate('AddressDetail', { walletId, address })}
         >
@@ -74,5 +74,5 @@ export function EmptyHistoryHelp({ wallet }: { readonly wallet: Wallet }): React
 }
 
 const styles = StyleSheet.create({
-  help: { gap: SPACING.md },
+  help: { gap: SPACING.md, paddingTop: SPACING.sm },
 });

@@ -44,11 +44,17 @@ export function WalletChooser({ options }: WalletChooserProps): ReactElement {
   const isEveryOptionUnused = options.every(
     ({ duplicateLabel }, index) => duplicateLabel !== null || check.statuses[index] === 'none',
   );
+  const usedTitles = options
+    .filter((_, index) => check.statuses[index] === 'found')
+    .map(({ title }) => title);
 
   return (
     <>
       <HistoryCheckButton check={check} />
       {check.error !== null && <ErrorNotice error={check.error} />}
+      {usedTitles.length > 0 && (
+        <Notice tone="success" title={`History found: ${usedTitles.join(', ')}`} />
+      )}
       {isEveryOptionUnused && (
         <Notice
           title="None of them has history"

@@ -32,7 +32,6 @@ export function Scanner({ title, hint, onScanned, onClose }: ScannerProps): Reac
     <BottomActionBar>
       <Button
         variant={status === 'unavailable' ? 'primary' : 'plain'}
-        icon="clipboard-outline"
         label="Paste instead"
         onPress={pasteText}
       />

@@ -1,5 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import type {
   CandidatePreview,
   ImportPreview,
@@ -62,6 +63,8 @@ export function AddWalletScreen({ navigation, route }: ScreenProps<'AddWallet'>)
   }
 
   async function submitEntry(): Promise<void> {
+    // On a small screen the keyboard would cover the key's error.
+    Keyboard.dismiss();
     const keyText = form.getValues('keyText');
     const preview = await keyInput.readWallets(keyText);
     const usesExportName = isLabelEmpty() && preview?.candidates.every(({ name }) => name !== null);

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import type { CandidatePreview } from '../../../core/application/import/ImportService';
 import { selectGapLimit } from '../../../core/application/import/selectGapLimit';
 import type { Wallet } from '../../../core/domain/wallet/types';
@@ -23,6 +23,9 @@ import { CandidateWarnings } from './CandidateWarnings';
 import { LabelField } from './LabelField';
 import type { WalletForm } from './useWalletForm';
 
+/** In a shorter window the key takes one line, which leaves room for the addresses. */
+const TALL_WINDOW_HEIGHT = 700;
+
 interface PreviewStepProps {
   readonly form: WalletForm;
   readonly candidate: CandidatePreview;
@@ -32,6 +35,7 @@ interface PreviewStepProps {
 
 export function PreviewStep({ form, candidate, onEdit, onSaved }: PreviewStepProps): ReactElement {
   const { wallets } = useServices();
+  const keyLineCount = useWindowDimensions().height < TALL_WINDOW_HEIGHT ? 1 : 4;
   const scrollRef = useRef<ScrollView>(null);
   const [isSaving, setIsSaving] = useState(false);
   const [saveError, setSaveError] = useState<ErrorText | null>(null);
@@ -69,7 +73,7 @@ export function PreviewStep({ form, candidate, onEdit, onSaved }: PreviewStepPro
       <View style={styles.key}>
         <Text variant="label">Descriptor or extended public key</Text>
         <Card style={styles.keyCard}>
-          <Text variant="monoSmall" numberOfLines={4}>
+          <Text variant="monoSmall" numberOfLines={keyLineCount}>
             {keyText}
           </Text>
         </Card>
