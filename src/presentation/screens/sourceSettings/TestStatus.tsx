@@ -35,7 +35,9 @@ export function TestStatus({
           <ListRow
             leading={<ActivityIndicator color={colors.accent} />}
             title="Connecting…"
-            subtitle={config.proxy ? 'Tor can take up to a minute.' : 'No wallet data is sent.'}
+            subtitle={
+              config.proxy ? 'Tor can take up to a minute.' : 'This can take a few seconds.'
+            }
             trailing={<Button variant="link" label="Stop" onPress={resetTest} />}
           />
         </ListCard>
