@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeChain } from '../../dev/fakes/FakeChain';
+import { FakeElectrumServer } from '../../dev/fakes/FakeElectrumServer';
 import { SampleWallet } from '../../dev/fakes/SampleWallet';
 import { openDatabase } from '../../src/core/infrastructure/database/openDatabase';
 import { prepareApp, renderApp, renderFreshApp } from '../support/renderApp';
@@ -63,13 +64,23 @@ describe('launch', () => {
 
     expect(screen.getByText('0.48 215 000 BTC')).toBeOnTheScreen();
   });
+});
 
-  it('closes its connections in the background and syncs on return', async () => {
-    const app = await renderApp({ chain: createFundedChain(), wallets: [SAVINGS] });
+describe('background', () => {
+  let server;
+
+  beforeEach(async () => {
+    server = await FakeElectrumServer.start({ chain: createFundedChain() });
+  });
+
+  afterEach(() => server.close());
+
+  it('closes its sockets and syncs on return', async () => {
+    const app = await renderApp({ server, wallets: [SAVINGS] });
     await app.syncAll();
 
     setAppStatus(app, 'background');
-    await waitFor(() => expect(app.connector.openConnectionCount).toBe(0));
+    await waitFor(() => expect(server.openConnectionCount).toBe(0));
     app.chain.payAddress(SAVINGS.getAddress('receive', 1), 1_000_000);
     app.chain.mineBlock();
     setAppStatus(app, 'active');
@@ -238,6 +249,17 @@ describe('lock', () => {
 
     expect(screen.queryByText('Wipe all data?', { includeHiddenElements: true })).toBeNull();
     expect(app.device.biometrics.promptMessages).toHaveLength(1);
+  });
+
+  it('keeps a typed label', async () => {
+    const app = await renderApp(LOCKED);
+    await pressButton('Add wallet');
+    fireEvent.changeText(await screen.findByLabelText('Label'), 'Holiday');
+
+    setAppStatus(app, 'background');
+    setAppStatus(app, 'active');
+
+    expect(await screen.findByDisplayValue('Holiday')).toBeOnTheScreen();
   });
 
   it('returns to the screen that was left', async () => {
