@@ -25,7 +25,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['android/', 'ios/', 'coverage/', 'screenshots/'],
+  ignorePatterns: ['android/', 'ios/', 'coverage/', '/screenshots/'],
   env: { es2021: true },
   settings: {
     'import/resolver': { node: { extensions: ['.js', '.ts', '.tsx'] } },

@@ -8,6 +8,8 @@ const ES_MODULE_PACKAGES = [
   'micro-packed',
   'react-native(-[^/]+)?',
   'standard-navigation',
+  'uint8array-tools',
+  'uuid',
 ];
 const transformIgnorePatterns = [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`];
 
