@@ -16,7 +16,7 @@ const transformIgnorePatterns = [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|'
 const nodeProject = {
   testEnvironment: 'node',
   transform: {
-    '\\.[jt]s$': [
+    '\\.m?[jt]s$': [
       'babel-jest',
       {
         configFile: false,
@@ -47,6 +47,7 @@ module.exports = {
     {
       displayName: 'ui',
       preset: '@react-native/jest-preset',
+      transform: { '\\.mjs$': 'babel-jest' },
       testMatch: ['<rootDir>/test/**/*.test.tsx'],
       setupFiles: ['react-native-gesture-handler/jestSetup.js'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setupUiTests.ts'],
