@@ -15,6 +15,7 @@ const TRANSIENT_ERROR_CODES: readonly ErrorCode[] = [
   'connection_closed',
   'request_timeout',
   'server_busy',
+  'server_indexing',
 ];
 
 /** Decides when wallets sync, and keeps them live while connections are allowed. */
