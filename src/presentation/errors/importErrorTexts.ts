@@ -16,7 +16,7 @@ export const IMPORT_ERROR_TEXTS: ErrorTexts<ImportErrorCode> = {
   },
   import_empty: { message: 'Paste or scan a descriptor or an extended public key.' },
   import_too_large: {
-    message: 'This is larger than the 256 KiB limit for a wallet export.',
+    message: 'This is too large for a wallet export. The limit is 256 KiB.',
     advice: EXPORT_PUBLIC_KEY,
   },
   import_too_nested: {
@@ -137,6 +137,10 @@ export const IMPORT_ERROR_TEXTS: ErrorTexts<ImportErrorCode> = {
     message: 'This is only part of an animated QR code.',
     advice: 'Scan it with the camera, and hold still until every part is read.',
   },
+  qr_too_many_parts: ({ maxPartCount }) => ({
+    message: `This animated QR code has more than the limit of ${maxPartCount} parts.`,
+    advice: 'Choose a higher QR density on your device, or paste the export as text.',
+  }),
   qr_unsupported: {
     message: 'This kind of QR code holds no wallet that Satglass can read.',
     advice: 'Choose the export for Sparrow or for a generic wallet on your device.',

@@ -31,5 +31,6 @@ export type ImportErrorCode =
   | 'transaction_unsupported'
   | 'qr_invalid'
   | 'qr_incomplete'
+  | 'qr_too_many_parts'
   | 'qr_unsupported'
   | 'address_invalid';

@@ -5,7 +5,7 @@ import { decodeBase58Check } from '../descriptor/base58check';
  * keeps the word "xpub" in a label from starting a match that overlaps the key after it.
  */
 const SPACED_PUBLIC_KEY =
-  /[xyzYZtuvUV]pub(?=\s{0,40}[5-9D-F])(?:\s{0,40}[1-9A-HJ-NP-Za-km-z]){107}/g;
+  /[xyzYZtuvUV]\s{0,40}p\s{0,40}u\s{0,40}b(?=\s{0,40}[5-9D-F])(?:\s{0,40}[1-9A-HJ-NP-Za-km-z]){107}/g;
 
 /**
  * Replaces each extended key that has a public prefix and a valid checksum, also one that is

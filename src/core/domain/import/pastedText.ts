@@ -19,7 +19,11 @@ export function normalizePastedText(text: string): string {
   return joinedText.includes('"') ? joinedText : joinedText.replace(/[“”„]/g, '"');
 }
 
-/** Removes the lines that start with "#" or "//", except a checksum on a line of its own. */
+/**
+ * Removes the lines that start with "#" or "//", except a checksum on a line of its own. When no key
+ * would remain, the "#" began a label or the line breaks were lost, and nothing is removed.
+ */
 export function removeCommentLines(normalizedText: string): string {
-  return normalizedText.replace(/^(?:#(?![02-9ac-hj-np-z]{8}$)|\/\/).*$/gm, '');
+  const text = normalizedText.replace(/^(?:#(?![02-9ac-hj-np-z]{8}$)|\/\/).*$/gm, '');
+  return /\w{26}/.test(text) ? text : normalizedText;
 }

@@ -35,7 +35,8 @@ export function parseCaravanJson(json: JsonObject): ExportedWallet[] {
       parseAccountKey({ key: xpub, fingerprint: xfp, path: bip32Path }),
     ),
   );
-  if (network && (network.toLowerCase() === 'mainnet') !== (descriptor.network === 'mainnet')) {
+  const otherNetwork = descriptor.network === 'mainnet' ? /test|signet/i : /mainnet/i;
+  if (otherNetwork.test(network ?? '')) {
     throw new AppError('mixed_networks', 'network field contradicts the keys');
   }
   // Addresses below the starting index may never have been used.

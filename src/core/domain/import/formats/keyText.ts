@@ -10,10 +10,12 @@ const BRACKETED_TEXT = /\[[0-9a-z]{1,12}(?:\/[^[\]]{0,200})?\]\s?/;
 const KEY_LIKE_WORD = /\b(?:[a-z]pub|[lm]tub)[0-9a-z]{16,}/;
 const SUFFIX_STEP = /\n?\/\n?(?:\*\*?[h']?|\d+[h']?|<[\dh';]*>|\{[\d,]*\})/;
 const KEY_EXPRESSION = new RegExp(
-  `(${BRACKETED_TEXT.source})?(${KEY_LIKE_WORD.source})((?:${SUFFIX_STEP.source}){0,256})(\\)?)`,
+  `(${BRACKETED_TEXT.source})?(${KEY_LIKE_WORD.source})((?:${SUFFIX_STEP.source}){0,256})(\\s?\\))?`,
   'gi',
 );
 const ORIGIN_START = /^\[(?:[0-9a-f]{8}\]|[0-9a-z]+\/)/i;
+/** The end of an origin directly before a key, at the start of text that lost its beginning. */
+const TRUNCATED_ORIGIN = /^[^[\n]{0,200}\/\d+[h']?\][a-z]pub/i;
 const DERIVATION_PATH = /\bm(?:\/\d{1,10}[h']?){1,8}/gi;
 
 interface FoundKey {
@@ -29,6 +31,9 @@ function findStatedPath(paths: readonly string[], { key }: KeyExpression): numbe
 }
 
 function findKeys(text: string): FoundKey[] {
+  if (TRUNCATED_ORIGIN.test(text)) {
+    throw new AppError('key_path_invalid', 'origin must start with "[" and a fingerprint');
+  }
   return Array.from(text.matchAll(KEY_EXPRESSION), match => {
     const [, bracketedText = '', keyText = '', suffix = '', closingParenthesis] = match;
     if (closingParenthesis && (suffix !== '' || ORIGIN_START.test(bracketedText))) {

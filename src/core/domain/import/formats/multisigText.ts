@@ -11,6 +11,7 @@ const NAME_LINE = /^name ?: ?(.+)$/im;
 const FORMAT_LINE = /^format ?: ?([^#\n]*)/im;
 /** Applies to all later keys. BlueWallet writes it as a comment, for the next key alone. */
 const DERIVATION_LINE = /^(# ?)?derivation ?: ?([^#]*)/i;
+const SETTING_START = / (?=(?:name|policy|derivation|format|[0-9a-f]{8}):)/gi;
 const KEY_LINE = /^(?:([0-9a-f]{8}) ?: ?)?([a-z]pub[0-9a-z]{8,})/i;
 /** A script type outside a comment and the name is what remains of a damaged "Format" line. */
 const DAMAGED_FORMAT_LINE = /^(?!#|name).*\bp2w?sh\b/im;
@@ -51,7 +52,9 @@ function listWrappers(text: string, keys: readonly KeyExpression[]): MultisigWra
 }
 
 /** Reads Coldcard's multisig setup file, which Passport, Keystone and BlueWallet write too. */
-export function parseMultisigText(text: string): ExportedWallet[] {
+export function parseMultisigText(pastedText: string): ExportedWallet[] {
+  // A one-line text field turns line breaks into spaces.
+  const text = pastedText.includes('\n') ? pastedText : pastedText.replace(SETTING_START, '\n');
   const [, threshold, keyCount] = POLICY_LINE.exec(text) ?? [];
   const keys = threshold === undefined ? [] : parseKeys(text);
   if (keys.length === 0) {

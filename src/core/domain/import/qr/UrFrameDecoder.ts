@@ -9,7 +9,7 @@ import { selectPayloadDecoder } from './urPayload';
 const FRAME = /^ur:([a-z0-9-]+)\/(\d+-\d+\/)?([^]*)$/;
 const VERSION_1_BODY = /^\d+of\d+\//;
 /** The fountain decoder's time grows with the square of this count. */
-const MAX_FRAGMENT_COUNT = 1000;
+const MAX_FRAGMENT_COUNT = 500;
 
 function decodeBytewords(body: string): Uint8Array {
   return decodeOrThrow('Bytewords', () => URDecoder.decode(`ur:bytes/${body}`).cbor);
@@ -23,8 +23,9 @@ function identifyMessage(body: string): string | null {
     assertImportSize(messageLength);
     if (fragmentCount > MAX_FRAGMENT_COUNT) {
       throw new AppError(
-        'import_too_large',
+        'qr_too_many_parts',
         `UR must have at most ${MAX_FRAGMENT_COUNT} fragments`,
+        { maxPartCount: MAX_FRAGMENT_COUNT },
       );
     }
     return header.join();

@@ -5,8 +5,8 @@ import { createFrameReader } from './createFrameReader';
 
 const FRAME_START =
   /\bur:[a-z0-9-]{1,40}\/|\bB\$[H2Z][A-Z][0-9A-Z]{4}|^\ufeff?p\d{1,4}of\d{1,4} /gim;
-/** The most parts that a BBQr can have. */
-const MAX_FRAME_COUNT = 1295;
+/** Pasted frames are decoded in one task, and each fountain-mixed frame takes milliseconds. */
+const MAX_FRAME_COUNT = 200;
 
 /** Undoes wrapping. A UR or BBQr frame also ends at the first space or quote. */
 function cleanFrame(text: string): string {
@@ -23,7 +23,9 @@ export function unwrapQrText(text: string): string {
   const normalizedText = normalizePastedText(text);
   const offsets = Array.from(normalizedText.matchAll(FRAME_START), match => match.index);
   if (offsets.length > MAX_FRAME_COUNT) {
-    throw new AppError('import_too_large', `text must have at most ${MAX_FRAME_COUNT} QR frames`);
+    throw new AppError('qr_too_many_parts', `text must have at most ${MAX_FRAME_COUNT} QR frames`, {
+      maxPartCount: MAX_FRAME_COUNT,
+    });
   }
   const readFrame = createFrameReader();
   for (const [frameIndex, offset] of offsets.entries()) {

@@ -150,6 +150,11 @@ describe('UR', () => {
     ['a PSBT', 'ur:crypto-psbt/1-9/lpad', 'psbt_unsupported'],
     ['an unknown type', 'ur:eth-sign-request/1-9/lpad', 'qr_unsupported'],
     ['version 1', 'ur:bytes/1of3/digest/data', 'qr_unsupported'],
+    [
+      '501 fragments',
+      encodeUrFrames('x'.repeat(5007), { fragmentLength: 10 })[0],
+      'qr_too_many_parts',
+    ],
     ['a damaged single part', 'ur:bytes/aeaeaeaeaeae', 'qr_invalid'],
     [
       'a message above 256 KiB',

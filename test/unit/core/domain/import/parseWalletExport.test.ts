@@ -91,6 +91,26 @@ describe.each(SAMPLES)('the %s sample', (_, { text, wallets, name = null }) => {
   });
 });
 
+describe('text whose lines were changed', () => {
+  it.each(['sparrow', 'coldcardMultisig', 'bsms', 'coldcardJson'])('reads %s on one line', name => {
+    const { text } = SAMPLE_EXPORTS[name];
+
+    expect(parseWalletExport(text.replaceAll('\n', ' '))).toEqual(parseWalletExport(text));
+  });
+
+  it('reads a key whose prefix is split over two lines', () => {
+    expect(importFirstAddresses(BIP84_ZPUB.replace('zp', 'zp\r\n'))).toEqual([SEGWIT_ADDRESS]);
+  });
+
+  it('reads a key after a label that starts with #', () => {
+    expect(importFirstAddresses(`#1 wallet: ${BIP84_ZPUB}`)).toEqual([SEGWIT_ADDRESS]);
+  });
+
+  it('prefers a descriptor to one that is commented out', () => {
+    expect(importFirstAddresses(`# pkh(${K})\nwpkh(${K})`)).toEqual([SEGWIT_ADDRESS]);
+  });
+});
+
 describe('descriptors as people paste them', () => {
   const descriptor = appendChecksum(taproot.descriptor);
 
@@ -120,6 +140,7 @@ describe('descriptors as people paste them', () => {
     ['a lost first letter', `h(wpkh(${K}/0/*))`],
     ['a lost outer function', `wpkh(${K}/0/*))`],
     ['no function at all', `[73c5da0a/49h/0h/0h]${K}/0/*))`],
+    ['only its last key and lines', `${C}/0/*\n))`],
     ['a lost end', `wsh(sortedmulti(2,${A}/0/*,${B}/0/*`],
   ])('does not read the inner part of a descriptor with %s', (_, text) => {
     expect(getImportErrorCode(text)).toBe('descriptor_invalid');
@@ -485,6 +506,7 @@ describe('text that is no wallet', () => {
     ['a raw transaction', `02000000${'ab'.repeat(90)}`, 'transaction_unsupported'],
     ['an encrypted Electrum file', `QklFMQ${'Ab3+'.repeat(40)}`, 'export_encrypted'],
     ['a public key', `03${'ab'.repeat(32)}`, 'single_key_unsupported'],
+    ['a key whose origin lost its start', `c5da0a/48h/0h/0h/2h]${A}`, 'key_path_invalid'],
     ['a truncated key', K.slice(0, 90), 'key_invalid'],
     ['a key in lower case', K.toLowerCase(), 'key_invalid'],
     ...['Ypub', 'Zpub', 'Upub', 'Vpub'].map(prefix => [
@@ -520,6 +542,7 @@ describe('text that is no wallet', () => {
       caravan.text.replace('addressType', 'x'),
       'export_incomplete',
     ],
+    ['201 pasted frames', 'p1of2 a\n'.repeat(201), 'qr_too_many_parts'],
     ['one frame of several', encodeUrFrames(caravan.text)[0], 'qr_incomplete'],
   ])('names %s', (_, text, expectedCode) => {
     expect(getImportErrorCode(text)).toBe(expectedCode);
