@@ -73,6 +73,20 @@ describe('Home', () => {
     await expectText('−101,000');
   });
 
+  it('keeps the testnet total apart from the mainnet total', async () => {
+    const testnetWallet = new SampleWallet('Trial', { network: 'testnet' });
+    const testnetChain = new FakeChain({ network: 'regtest' });
+    testnetChain.payAddress(testnetWallet.getAddress('receive', 0), 3_000);
+    testnetChain.mineBlock();
+    const app = await prepareApp(buildOptions(testnetChain, { wallets: [SAVINGS, testnetWallet] }));
+    Object.assign(app.connector, { chain: buildChain([0, 50_000]).chain });
+
+    await app.launch();
+
+    await expectText('50,000 sats');
+    await expectText('Testnet 3,000 tsats');
+  });
+
   it('shows no total before the first sync', async () => {
     await openHome(new FakeChain(), { source: null });
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { AddressListItem } from '../../core/application/ports/addressQueries';
-import { elideAddress } from '../../shared/format/identifier';
+import { useAddressElider } from '../hooks/useAddressElider';
 import { CHAIN_NAMES, describeAddressUse } from '../text/addressTexts';
 import { Amount } from './base/Amount';
 import { Badge } from './base/Badge';
@@ -25,6 +25,7 @@ export const AddressRow = memo(function AddressRowContent({
   isNextUnused = false,
 }: AddressRowProps): ReactElement {
   const navigation = useNavigation();
+  const elideAddress = useAddressElider();
   const { walletId, address } = item;
   const context = showsWallet ? [item.walletLabel, CHAIN_NAMES[item.chain]] : [];
   return (
@@ -34,11 +35,7 @@ export const AddressRow = memo(function AddressRowContent({
           {`#${item.index}`}
         </Text>
       }
-      title={
-        <Text variant="mono" numberOfLines={1} ellipsizeMode="middle">
-          {elideAddress(address)}
-        </Text>
-      }
+      title={<Text variant="mono">{elideAddress(address)}</Text>}
       subtitle={[...context, describeAddressUse(item)].join(' · ')}
       trailing={
         <>

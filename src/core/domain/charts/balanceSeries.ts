@@ -8,6 +8,8 @@ const RANGE_DAY_COUNTS = { '1M': 30, '6M': 183, '1Y': 365 } as const;
 
 /** The part of the "All" range that precedes the first block, so that the first step is visible. */
 const LEADING_MARGIN_RATIO = 0.03;
+/** The least time before the first step and after the last, so that neither is on an edge. */
+const MINIMUM_MARGIN_SECONDS = 600;
 
 export interface BalancePoint {
   /** Unix seconds. */
@@ -33,7 +35,7 @@ export function buildBalanceSeries(
   const allPoints = toMonotonicPoints(history);
   const newest = allPoints[allPoints.length - 1];
   // A block time may be ahead of the device clock.
-  const endTime = Math.max(nowSeconds, newest?.time ?? nowSeconds);
+  const endTime = Math.max(nowSeconds, (newest?.time ?? 0) + MINIMUM_MARGIN_SECONDS);
   const startTime = computeStartTime(range, allPoints[0]?.time ?? endTime, endTime);
 
   const first = { time: startTime, balanceSats: getBalanceAtTime(allPoints, startTime) };
@@ -114,5 +116,5 @@ function computeStartTime(range: ChartRange, oldestTime: number, endTime: number
     return endTime - RANGE_DAY_COUNTS[range] * DAY_SECONDS;
   }
   const marginSeconds = Math.round((endTime - oldestTime) * LEADING_MARGIN_RATIO);
-  return oldestTime - Math.max(marginSeconds, DAY_SECONDS);
+  return oldestTime - Math.max(marginSeconds, MINIMUM_MARGIN_SECONDS);
 }

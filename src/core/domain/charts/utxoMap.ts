@@ -4,8 +4,9 @@ import { hierarchy, treemap, treemapSquarify } from 'd3-hierarchy';
 export const MAXIMUM_TILE_COUNT = 40;
 
 const MINIMUM_TILE_AREA = 44 * 44;
-/** How many UTXOs get a tile when even the largest is too small for one. */
-const FALLBACK_TILE_COUNT = 12;
+/** When even the largest UTXO is too small for a tile, this many get an enlarged one. */
+const FALLBACK_TILE_COUNT = 6;
+const FALLBACK_AREA_FACTOR = 2;
 const TILE_GAP = 3;
 
 export interface MappedUtxo {
@@ -35,7 +36,7 @@ export interface UtxoTile<Item> extends TileContent<Item> {
 
 /**
  * `largestUtxos` is in descending value order, and `totals` covers every UTXO. Areas are
- * proportional to values, except that a tile is enlarged to `MINIMUM_TILE_AREA`.
+ * proportional to values, except that a tile too small to tap is enlarged.
  */
 export function layOutUtxoMap<Item extends MappedUtxo>(
   largestUtxos: readonly Item[],
@@ -47,9 +48,11 @@ export function layOutUtxoMap<Item extends MappedUtxo>(
     1,
     (totals.valueSats * MINIMUM_TILE_AREA) / (size.width * size.height),
   );
-  const contents = foldSmallUtxos(largestUtxos, totals, minimumSats);
+  const largeCount = largestUtxos.filter(utxo => utxo.valueSats >= minimumSats).length;
+  const contents = foldSmallUtxos(largestUtxos, totals, largeCount || FALLBACK_TILE_COUNT);
+  const minimumWeight = largeCount > 0 ? minimumSats : minimumSats * FALLBACK_AREA_FACTOR;
   const root = hierarchy<TileContent<Item> | null>(null, content => (content ? null : contents));
-  root.sum(content => (content ? Math.max(content.valueSats, minimumSats) : 0));
+  root.sum(content => (content ? Math.max(content.valueSats, minimumWeight) : 0));
 
   return treemap<TileContent<Item> | null>()
     .tile(treemapSquarify.ratio(1))
@@ -65,10 +68,9 @@ export function layOutUtxoMap<Item extends MappedUtxo>(
 function foldSmallUtxos<Item extends MappedUtxo>(
   largestUtxos: readonly Item[],
   totals: UtxoTotals,
-  minimumSats: number,
+  separateCount: number,
 ): TileContent<Item>[] {
-  const largeCount = largestUtxos.filter(utxo => utxo.valueSats >= minimumSats).length;
-  const separate = largestUtxos.slice(0, largeCount || FALLBACK_TILE_COUNT).map(toTileContent);
+  const separate = largestUtxos.slice(0, separateCount).map(toTileContent);
   const remainder = separate.reduce(subtractTotals, totals);
   if (remainder.utxoCount === 0) {
     return separate;

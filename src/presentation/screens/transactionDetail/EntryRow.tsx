@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import type { TransactionEntry } from '../../../core/application/ports/transactionRepository';
 import { encodeAddress } from '../../../core/domain/descriptor/addressEncoding';
 import type { Network } from '../../../core/domain/descriptor/types';
-import { elideAddress, elideOutpoint } from '../../../shared/format/identifier';
+import { elideOutpoint } from '../../../shared/format/identifier';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../shared/theme/layout';
 import { Amount } from '../../components/base/Amount';
 import { Badge } from '../../components/base/Badge';
 import { Text } from '../../components/base/Text';
 import { Touchable } from '../../components/base/Touchable';
 import { WrapRow } from '../../components/base/WrapRow';
+import { useAddressElider } from '../../hooks/useAddressElider';
 import { useCopyToClipboard } from '../../hooks/useCopyToClipboard';
 
 const OP_RETURN = '6a';
@@ -31,6 +32,7 @@ export const EntryRow = memo(function EntryRowContent({
 }: EntryRowProps): ReactElement {
   const navigation = useNavigation();
   const copyToClipboard = useCopyToClipboard();
+  const elideAddress = useAddressElider();
   const { ownAddress, script, peerLabel } = entry;
   const address = ownAddress ?? (script === null ? null : encodeAddress(script, network));
 

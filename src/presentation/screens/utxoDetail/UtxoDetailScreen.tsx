@@ -79,7 +79,7 @@ function UtxoContent({ utxo }: { readonly utxo: UtxoDetail }): ReactElement {
           onPress={() => navigation.navigate('AddressDetail', { walletId, address })}
         />
         <DetailRow
-          label="Created by"
+          label="Origin"
           value={elideTxid(txid)}
           isMono
           onPress={() => navigation.navigate('TransactionDetail', { walletId, txid })}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../shared/theme/layout';
 import { Chip } from '../../components/base/Chip';
 import type { SegmentOption } from '../../components/base/SegmentedControl';
@@ -20,7 +20,11 @@ export function FilterBar<Value>({
 }: FilterBarProps<Value>): ReactElement {
   return (
     <View style={styles.bar}>
-      <View style={styles.chips}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
         {options.map(option => (
           <Chip
             key={option.label}
@@ -30,7 +34,7 @@ export function FilterBar<Value>({
             onPress={() => onChange(option.value)}
           />
         ))}
-      </View>
+      </ScrollView>
       {children}
     </View>
   );
@@ -38,6 +42,6 @@ export function FilterBar<Value>({
 
 const styles = StyleSheet.create({
   // The chips' touch targets already add space above and below them.
-  bar: { flexDirection: 'row', alignItems: 'center', marginVertical: -SPACING.md },
-  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  bar: { flexDirection: 'row', alignItems: 'center', marginVertical: -SPACING.sm },
+  chips: { gap: 6 },
 });

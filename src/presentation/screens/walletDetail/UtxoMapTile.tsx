@@ -17,7 +17,7 @@ import { useTheme } from '../../hooks/useTheme';
 const PADDING = 6;
 const CHARACTER_WIDTH = 7;
 const LINE_HEIGHT = 16;
-const FILL_OPACITY = 0.18;
+const FILL_OPACITY = 0.15;
 
 type Tile = UtxoTile<UtxoListItem>;
 
@@ -65,6 +65,7 @@ export function UtxoMapTile({ tile, totalSats, network, onPress }: UtxoMapTilePr
           variant="badge"
           tone={lineIndex === 0 ? tone : 'secondary'}
           allowFontScaling={false}
+          numberOfLines={1}
         >
           {line}
         </Text>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { UtxoOrder } from '../../../core/application/ports/utxoQueries';
 import { formatCount } from '../../../shared/format/number';
 import { SPACING } from '../../../shared/theme/layout';
@@ -11,6 +11,9 @@ const SORT_KEYS = [
   { label: 'Value', descending: 'largest', ascending: 'smallest' },
   { label: 'Age', descending: 'oldest', ascending: 'newest' },
 ] as const;
+
+/** The count takes two lines before a chip moves to the next row. */
+const MINIMUM_COUNT_WIDTH = 42;
 
 interface UtxoSortBarProps {
   readonly utxoCount: number;
@@ -25,9 +28,14 @@ export function UtxoSortBar({
   onChangeOrder,
   onCheckLinks,
 }: UtxoSortBarProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.bar}>
-      <Text variant="caption" tone="secondary" style={styles.count}>
+      <Text
+        variant="caption"
+        tone="secondary"
+        style={[styles.count, { flexBasis: MINIMUM_COUNT_WIDTH * fontScale }]}
+      >
         {formatCount(utxoCount, 'UTXO')}
       </Text>
       {SORT_KEYS.map(({ label, descending, ascending }) => {
@@ -55,7 +63,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 6,
-    marginVertical: -SPACING.md,
+    marginVertical: -SPACING.sm,
   },
   count: { flexGrow: 1 },
 });

@@ -85,9 +85,9 @@ describe('buildBalanceSeries', () => {
     ]);
   });
 
-  it('ends at the newest block when the device clock is behind it', () => {
+  it('ends just after the newest block when the device clock is behind it', () => {
     expect(buildBalanceSeries(history, 'All', 950 * DAY).last).toEqual({
-      time: 990 * DAY,
+      time: 990 * DAY + 600,
       balanceSats: 600,
     });
   });

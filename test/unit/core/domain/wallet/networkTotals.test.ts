@@ -1,4 +1,7 @@
-import { computeNetworkTotals } from '../../../../../src/core/domain/wallet/networkTotals';
+import {
+  computeNetworkTotals,
+  findOldestSyncTime,
+} from '../../../../../src/core/domain/wallet/networkTotals';
 
 function buildWallet(id, network) {
   return { id, network, confirmedSats: 100, pendingSats: 20, pendingChangeSats: 3 };
@@ -30,5 +33,13 @@ describe('computeNetworkTotals', () => {
       network: 'mainnet',
       confirmedSats: 0,
     });
+  });
+});
+
+describe('findOldestSyncTime', () => {
+  it('ignores wallets that have never synced', () => {
+    const wallets = [{ lastSyncAt: 300 }, { lastSyncAt: null }, { lastSyncAt: 200 }];
+
+    expect(findOldestSyncTime(wallets)).toBe(200);
   });
 });
