@@ -5,6 +5,7 @@ import type { LinkUtxo } from '../../core/domain/privacy/linkCheck';
 import { isDust } from '../../core/domain/privacy/walletFindings';
 import { elideAddress } from '../../shared/format/identifier';
 import { SPACING } from '../../shared/theme/layout';
+import { elideRef } from '../text/refTexts';
 import { Amount } from './base/Amount';
 import { Badge } from './base/Badge';
 import { Text } from './base/Text';
@@ -15,20 +16,26 @@ interface LinkUtxoSummaryProps {
   readonly network: Network;
 }
 
-/** The value, flags and address of a UTXO in a link check. */
+/** The value, identifiers, flags and note of a UTXO in a link check. */
 export function LinkUtxoSummary({ utxo, network }: LinkUtxoSummaryProps): ReactElement {
+  const isDustUtxo = isDust(utxo.valueSats);
   return (
     <View style={styles.summary}>
-      <WrapRow>
-        <Amount sats={utxo.valueSats} network={network} showsUnit />
-        {utxo.isReused && <Badge label="Reused" tone="warn" />}
-        {isDust(utxo.valueSats) && <Badge label="Dust" tone="warn" />}
-      </WrapRow>
+      <Amount sats={utxo.valueSats} network={network} showsUnit />
       <Text variant="monoSmall" tone="secondary">
         {elideAddress(utxo.address)}
       </Text>
+      <Text variant="monoSmall" tone="secondary">
+        {elideRef({ refType: 'utxo', refId: utxo.outpoint })}
+      </Text>
+      {(utxo.isReused || isDustUtxo) && (
+        <WrapRow style={styles.detail}>
+          {utxo.isReused && <Badge label="Reused" tone="warn" />}
+          {isDustUtxo && <Badge label="Dust" tone="warn" />}
+        </WrapRow>
+      )}
       {utxo.note !== null && (
-        <Text variant="caption" numberOfLines={2} style={styles.note}>
+        <Text variant="caption" numberOfLines={2} style={styles.detail}>
           {utxo.note}
         </Text>
       )}
@@ -38,5 +45,5 @@ export function LinkUtxoSummary({ utxo, network }: LinkUtxoSummaryProps): ReactE
 
 const styles = StyleSheet.create({
   summary: { flexShrink: 1, gap: 1 },
-  note: { marginTop: SPACING.xs },
+  detail: { marginTop: SPACING.xs },
 });

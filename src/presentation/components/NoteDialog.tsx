@@ -90,7 +90,7 @@ export function NoteDialog({
         label={isDeletion ? 'Delete note' : 'Save note'}
         isDisabled={excessCount > 0 || (characterCount === 0 && !isDeletion)}
         isLoading={status === 'saving'}
-        onPress={() => void saveNote()}
+        onPress={saveNote}
       />
     </ButtonRow>
   );

@@ -13,11 +13,17 @@ import {
 } from './addressItemSql';
 import type { Database } from './Database';
 import {
-  SELECT_TRANSACTION_ITEMS,
   toTransactionListItem,
+  TRANSACTION_ITEM_COLUMNS,
+  TRANSACTION_ITEM_JOINS,
   type TransactionItemRow,
 } from './transactionItemSql';
-import { SELECT_UTXO_ITEMS, toUtxoListItem, type UtxoItemRow } from './utxoItemSql';
+import {
+  toUtxoListItem,
+  UTXO_ITEM_COLUMNS,
+  UTXO_ITEM_JOINS,
+  type UtxoItemRow,
+} from './utxoItemSql';
 
 /** A condition that is evaluated only when `value`, its one parameter, is not null. */
 interface Criterion {
@@ -33,10 +39,11 @@ export class SqlSearchQueries implements SearchQueries {
   async searchTransactions(query: SearchQuery, limit: number): Promise<TransactionListItem[]> {
     const amountsJson = formatAmounts(query);
     const rows = await this.selectMatches<TransactionItemRow>(
-      conditions => `${SELECT_TRANSACTION_ITEMS}
-        WHERE (t.wallet_id, t.txid) IN (
-          SELECT wallet_id, txid FROM transactions t
-          WHERE ${conditions} ORDER BY sort_height DESC, txid LIMIT ?)
+      conditions => `SELECT ${TRANSACTION_ITEM_COLUMNS}
+        FROM (
+          SELECT * FROM transactions t
+          WHERE ${conditions} ORDER BY sort_height DESC, txid LIMIT ?) t
+        ${TRANSACTION_ITEM_JOINS}
         ORDER BY t.sort_height DESC, t.txid`,
       [
         { condition: 'txid GLOB ?', value: formatTxidPattern(query) },
@@ -57,10 +64,10 @@ export class SqlSearchQueries implements SearchQueries {
 
   async searchUtxos(query: SearchQuery, limit: number): Promise<UtxoListItem[]> {
     const rows = await this.selectMatches<UtxoItemRow>(
-      conditions => `${SELECT_UTXO_ITEMS}
-        WHERE (u.wallet_id, u.txid, u.vout) IN (
-          SELECT wallet_id, txid, vout FROM utxos
-          WHERE ${conditions} ORDER BY value_sats DESC, txid, vout LIMIT ?)
+      conditions => `SELECT ${UTXO_ITEM_COLUMNS}
+        FROM (
+          SELECT * FROM utxos WHERE ${conditions} ORDER BY value_sats DESC, txid, vout LIMIT ?) u
+        ${UTXO_ITEM_JOINS}
         ORDER BY u.value_sats DESC, u.txid, u.vout`,
       [
         query.outpoint
@@ -79,8 +86,8 @@ export class SqlSearchQueries implements SearchQueries {
     }
     const rows = await this.database.query<AddressItemRow>(
       `${SELECT_ADDRESS_ITEMS}
-      WHERE (a.wallet_id, a.chain, a.address_index) IN (
-        SELECT a.wallet_id, a.chain, a.address_index
+      WHERE a.wallet_id IN (SELECT id FROM wallets) AND a.address IN (
+        SELECT a.address
         FROM wallets w
         CROSS JOIN addresses a INDEXED BY addresses_by_address ON a.wallet_id = w.id
         WHERE a.address LIKE '%' || ? || '%' AND ${IS_WATCHED_ADDRESS}

@@ -129,7 +129,7 @@ export function AddressLookupScreen({
             variant="secondary"
             icon="content-paste"
             label="Paste"
-            onPress={() => void clipboard.readText().then(checkText, showErrorToast)}
+            onPress={() => clipboard.readText().then(checkText, showErrorToast)}
           />
           <Button
             variant="secondary"

@@ -49,7 +49,7 @@ export function ImportLabelsCard({ wallet, onPlanned }: ImportLabelsCardProps): 
             icon="content-paste"
             label="Paste"
             isLoading={isReading}
-            onPress={() => void planImport(device.clipboard.readText())}
+            onPress={() => planImport(device.clipboard.readText())}
           />
           <Button
             variant="secondary"
@@ -75,7 +75,7 @@ export function ImportLabelsCard({ wallet, onPlanned }: ImportLabelsCardProps): 
         isVisible={isScanning}
         title="Scan labels"
         hint="Point the camera at the QR code of the labels."
-        onScanned={text => void planImport(text)}
+        onScanned={planImport}
         onClose={() => setIsScanning(false)}
       />
     </>

@@ -81,7 +81,7 @@ export function ImportPreview({ wallet, plan, onClose }: ImportPreviewProps): Re
             label={noteCount === 0 ? 'Import' : `Import ${formatCount(noteCount, 'note')}`}
             isDisabled={noteCount === 0}
             isLoading={isSaving}
-            onPress={() => void applyImport()}
+            onPress={applyImport}
           />
         </BottomActionBar>
       }
