@@ -25,6 +25,12 @@ async function pressButton(name) {
   await act(async () => fireEvent.press(button));
 }
 
+async function scanText(app, text) {
+  await pressButton('Scan QR');
+  await waitFor(() => expect(app.device.qrScanner.isScanning).toBe(true));
+  await act(async () => app.device.qrScanner.emitFrame(text));
+}
+
 describe('Privacy review', () => {
   const REUSE_PAYMENTS = [
     [0, 10_000],
@@ -145,6 +151,15 @@ describe('Is this my address?', () => {
     ).toBeTruthy();
   });
 
+  it('warns that a scanned address was paid before', async () => {
+    const { app } = await renderWithPayments([[0, 10_000]]);
+    app.navigate('AddressLookup');
+
+    await scanText(app, wallet.getAddress('receive', 0).toUpperCase());
+
+    expect(await screen.findByText('It has been paid before')).toBeTruthy();
+  });
+
   it('keeps a mistyped address in the field', async () => {
     const text = `${BIP84_RECEIVE_ADDRESSES[0]}q`;
     await pasteAddress(text);
@@ -225,6 +240,15 @@ describe('Labels', () => {
     await pressButton('Copy');
 
     await waitFor(() => expect(app.device.clipboard.text).toBe(`${line}\n`));
+  });
+
+  it('summarizes scanned labels', async () => {
+    const { app, walletId, txids } = await renderWithPayments([[0, 10_000]]);
+    app.navigate('LabelTransfer', { walletId });
+
+    await scanText(app, JSON.stringify({ type: 'output', ref: `${txids[0]}:0`, label: 'Salary' }));
+
+    expect(await screen.findByText('1 label matches')).toBeTruthy();
   });
 
   it('refuses a pasted recovery phrase', async () => {

@@ -31,7 +31,7 @@ export function ConnectionStatusRow({
       title="Nothing found"
       subtitle={
         source.mode === 'own'
-          ? 'Only your own server sees which addresses you watch.'
+          ? 'Your addresses go to your own server and no other.'
           : 'The server sees which addresses you watch, but Tor hides your IP address.'
       }
       showsChevron
