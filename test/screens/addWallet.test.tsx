@@ -74,7 +74,7 @@ describe('the form', () => {
 
     await pasteKeyText(app, 'x'.repeat(256 * 1024 + 1));
 
-    expect(await screen.findByText(/larger than the 256 KiB limit/)).toBeOnTheScreen();
+    expect(await screen.findByText(/The limit is 256 KiB/)).toBeOnTheScreen();
     expect(getFieldText(KEY_FIELD_LABEL)).toBe('');
   });
 
@@ -160,6 +160,15 @@ describe('secrets', () => {
       expect(dismissKeyboard).toHaveBeenCalled();
     },
   );
+
+  it('clears a phrase that is pasted as a UR', async () => {
+    const app = await openAddWallet();
+
+    await pasteKeyText(app, encodeUrFrames(TEST_VECTOR_PHRASE)[0]);
+
+    expect(await screen.findByText(SECRET_MESSAGE)).toBeOnTheScreen();
+    expect(getFieldText(KEY_FIELD_LABEL)).toBe('');
+  });
 
   it('clears the clipboard on request', async () => {
     const app = await openAddWallet();

@@ -46,6 +46,14 @@ const formScenes: Scene[] = [
     isMain: true,
     runSteps: phone => pasteKeyText(phone, 'Savings', TEST_VECTOR_PHRASE),
   },
+  {
+    name: 'add-wallet-secret-typed',
+    runSteps: async phone => {
+      await phone.tap('Add wallet');
+      await phone.fillField(/^Label$/, '');
+      await phone.page.keyboard.type(`${TEST_VECTOR_PHRASE} ${TEST_VECTOR_PHRASE}`);
+    },
+  },
   { name: 'add-wallet-empty-clipboard', runSteps: phone => pasteKeyText(phone, 'Savings', '') },
   {
     name: 'add-wallet-duplicate',

@@ -74,5 +74,5 @@ export function EmptyHistoryHelp({ wallet }: { readonly wallet: Wallet }): React
 }
 
 const styles = StyleSheet.create({
-  help: { gap: SPACING.md, paddingTop: SPACING.sm },
+  help: { gap: SPACING.md },
 });

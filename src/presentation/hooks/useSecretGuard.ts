@@ -7,8 +7,6 @@ export interface SecretGuard {
   readonly isSecretRejected: boolean;
   /** Returns `text`, or "" when it holds a secret. Only the result may be kept in state. */
   readonly filterText: (text: string) => string;
-  /** For a secret that a parser found after `filterText`. The caller clears the field. */
-  readonly reportSecret: () => void;
   readonly resetRejection: () => void;
 }
 
@@ -33,8 +31,7 @@ export function useSecretGuard(field: SecretField): SecretGuard {
     },
     [field],
   );
-  const reportSecret = useCallback(() => setIsSecretRejected(true), []);
   const resetRejection = useCallback(() => setIsSecretRejected(false), []);
 
-  return { isSecretRejected, filterText, reportSecret, resetRejection };
+  return { isSecretRejected, filterText, resetRejection };
 }

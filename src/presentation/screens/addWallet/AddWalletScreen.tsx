@@ -30,7 +30,7 @@ export function AddWalletScreen({ navigation, route }: ScreenProps<'AddWallet'>)
   const form = useWalletForm(review?.keyText ?? '');
   const keyInput = useKeyInput(form);
   const hasText = form.watch(['label', 'keyText']).some(text => text.trim() !== '');
-  const { discardDialog } = useDiscardGuard(hasText && review === null);
+  const { discardDialog, allowLeaving } = useDiscardGuard(hasText && review === null);
 
   // Going back undoes one step. Only the replacement after a save leaves the screen.
   usePreventRemove(review !== null, ({ data: { action } }) => {
@@ -81,6 +81,11 @@ export function AddWalletScreen({ navigation, route }: ScreenProps<'AddWallet'>)
     }
   }
 
+  function openWallet(walletId: string): void {
+    allowLeaving();
+    navigation.replace('WalletDetail', { walletId });
+  }
+
   function renderStep(): ReactElement {
     if (review === null) {
       return (
@@ -107,7 +112,7 @@ export function AddWalletScreen({ navigation, route }: ScreenProps<'AddWallet'>)
         form={form}
         candidate={review.candidate}
         onEdit={() => setReview(null)}
-        onSaved={wallet => navigation.replace('WalletDetail', { walletId: wallet.id })}
+        onSaved={wallet => openWallet(wallet.id)}
       />
     );
   }

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ImportPreview } from '../../../core/application/import/ImportService';
-import { hasErrorCode } from '../../../core/domain/errors/AppError';
 import { assertTextSize } from '../../../core/domain/import/limits';
 import { describeError } from '../../errors/describeError';
 import type { ErrorText } from '../../errors/errorText';
@@ -23,7 +22,7 @@ export interface KeyInput {
 /** Every way in for key text. A secret or an oversized text never reaches the form's values. */
 export function useKeyInput(form: WalletForm): KeyInput {
   const { device, walletImport } = useServices();
-  const { isSecretRejected, filterText, reportSecret, resetRejection } = useSecretGuard('key_text');
+  const { isSecretRejected, filterText, resetRejection } = useSecretGuard('key_text');
   const [error, setError] = useState<ErrorText | null>(null);
   const [isReading, setIsReading] = useState(false);
 
@@ -74,13 +73,7 @@ export function useKeyInput(form: WalletForm): KeyInput {
       form.setValue('keyText', text);
       return preview;
     } catch (importError) {
-      // The parser also finds secrets that only decoding reveals, as inside a UR.
-      if (hasErrorCode(importError, 'secret_rejected')) {
-        form.setValue('keyText', '');
-        reportSecret();
-      } else {
-        setError(describeError(importError));
-      }
+      setError(describeError(importError));
       return null;
     } finally {
       setIsReading(false);
