@@ -32,6 +32,8 @@ const nodeProject = {
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest's default leaves one core idle, which halves the speed on two cores.
+  maxWorkers: '100%',
   projects: [
     {
       ...nodeProject,
