@@ -3,7 +3,7 @@ import type { Outpoint, WalletTransaction } from '../transaction/types';
 import { collectOwnAddresses, isOwn } from '../transaction/walletTransaction';
 import type { Finding } from './types';
 
-export const DUST_THRESHOLD_SATS = 1_000;
+export const MIN_NON_DUST_SATS = 1_000;
 const ROUND_PAYMENT_UNIT_SATS = 100_000;
 
 export interface DustCandidate extends Outpoint {
@@ -13,7 +13,7 @@ export interface DustCandidate extends Outpoint {
 }
 
 export function isDust(valueSats: number): boolean {
-  return valueSats < DUST_THRESHOLD_SATS;
+  return valueSats < MIN_NON_DUST_SATS;
 }
 
 export function findAddressReuse(address: string, receiveCount: number): Finding[] {

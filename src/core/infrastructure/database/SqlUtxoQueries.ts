@@ -8,7 +8,7 @@ import type {
   UtxoSelection,
 } from '../../application/ports/utxoQueries';
 import type { UtxoTotals } from '../../domain/charts/utxoMap';
-import { DUST_THRESHOLD_SATS } from '../../domain/privacy/walletFindings';
+import { MIN_NON_DUST_SATS } from '../../domain/privacy/walletFindings';
 import type { Outpoint } from '../../domain/transaction/types';
 import { IS_REUSED_ADDRESS } from './addressItemSql';
 import type { Database } from './Database';
@@ -28,7 +28,7 @@ const FILTER_TABLES = `WITH
 const FILTER_CONDITIONS: Readonly<Record<UtxoFilter, string>> = {
   all: 'TRUE',
   reused: 'u.address IN reused_addresses',
-  dust: `u.value_sats < ${DUST_THRESHOLD_SATS}`,
+  dust: `u.value_sats < ${MIN_NON_DUST_SATS}`,
   noted: "u.txid || ':' || u.vout IN noted_outpoints",
 };
 

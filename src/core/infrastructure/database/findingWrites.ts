@@ -1,5 +1,5 @@
 import type { Finding } from '../../domain/privacy/types';
-import { DUST_THRESHOLD_SATS, findReceivedDust } from '../../domain/privacy/walletFindings';
+import { MIN_NON_DUST_SATS, findReceivedDust } from '../../domain/privacy/walletFindings';
 import type { SqlExecutor } from './Database';
 import { IN_LIST, toListParameter, upsertRows } from './sqlHelpers';
 
@@ -39,7 +39,7 @@ export async function rebuildDustFindings(executor: SqlExecutor, createdAt: numb
          WHERE wallet_id IN (SELECT id FROM wallets) AND txid = utxos.txid AND own_input_count > 0
        ) AS isFundedByWatchedWallet
        FROM utxos WHERE wallet_id = ? AND value_sats < ?`,
-      [wallet.id, DUST_THRESHOLD_SATS],
+      [wallet.id, MIN_NON_DUST_SATS],
     );
     const findings = rows.flatMap(row =>
       findReceivedDust({ ...row, isFundedByWatchedWallet: row.isFundedByWatchedWallet === 1 }),
