@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import net from 'node:net';
+import { readStreamBytes } from '../node/readStreamBytes';
 
 const LOOPBACK_HOST = '127.0.0.1';
 const SOCKS_VERSION = 5;
@@ -22,16 +23,8 @@ export interface FakeSocksProxyOptions {
   readonly port?: number;
 }
 
-async function readBytes(socket: net.Socket, byteCount: number): Promise<Buffer> {
-  let bytes: Buffer | null;
-  while ((bytes = socket.read(byteCount)) === null) {
-    await once(socket, 'readable');
-  }
-  return bytes;
-}
-
 async function readLengthPrefixed(socket: net.Socket): Promise<Buffer> {
-  return readBytes(socket, (await readBytes(socket, 1)).readUInt8());
+  return readStreamBytes(socket, (await readStreamBytes(socket, 1)).readUInt8());
 }
 
 function encodeReply(replyCode: number): Buffer {
@@ -98,23 +91,23 @@ export class FakeSocksProxy {
   }
 
   private async readRequest(client: net.Socket): Promise<SocksRequest> {
-    await readBytes(client, 1);
+    await readStreamBytes(client, 1);
     if (!(await readLengthPrefixed(client)).includes(METHOD_PASSWORD)) {
       throw new Error('expected the client to offer username and password authentication');
     }
     client.write(Buffer.of(SOCKS_VERSION, METHOD_PASSWORD));
 
-    await readBytes(client, 1);
+    await readStreamBytes(client, 1);
     const username = (await readLengthPrefixed(client)).toString();
     const password = (await readLengthPrefixed(client)).toString();
     client.write(Buffer.of(1, REPLY_SUCCEEDED));
 
-    const addressType = (await readBytes(client, 4)).readUInt8(3);
+    const addressType = (await readStreamBytes(client, 4)).readUInt8(3);
     if (addressType !== ADDRESS_TYPE_DOMAIN) {
       throw new Error(`expected a host name, received address type ${addressType}`);
     }
     const host = (await readLengthPrefixed(client)).toString();
-    const port = (await readBytes(client, 2)).readUInt16BE();
+    const port = (await readStreamBytes(client, 2)).readUInt16BE();
     return { host, port, username, password };
   }
 

@@ -7,6 +7,7 @@ import type {
   SocketConnector,
   SocketListener,
 } from '../../src/core/application/ports/socket';
+import { readStreamBytes } from './readStreamBytes';
 
 class NodeSocket implements Socket {
   private stream: net.Socket;
@@ -27,15 +28,8 @@ class NodeSocket implements Socket {
     }
   }
 
-  async readBytes(byteCount: number): Promise<Uint8Array> {
-    let bytes: Buffer | null;
-    while ((bytes = this.stream.read(byteCount)) === null) {
-      await once(this.stream, 'readable', { signal: this.lifetime.signal });
-    }
-    if (bytes.length < byteCount) {
-      throw new Error(`the socket closed after ${bytes.length} of ${byteCount} bytes`);
-    }
-    return bytes;
+  readBytes(byteCount: number): Promise<Uint8Array> {
+    return readStreamBytes(this.stream, byteCount);
   }
 
   async upgradeToTls(serverName: string): Promise<PeerCertificate> {
