@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { HISTORY_AMOUNTS_SATS, listRenderedTexts, visitEveryScreen } from './visitEveryScreen';
+import { listRenderedTexts } from './renderedTexts';
+import { HISTORY_AMOUNTS_SATS, visitEveryScreen } from './visitEveryScreen';
 
 const DECIMAL_NUMBER = /(?<![\d.])\d+\.\d+(?![\d.])/;
 const NUMBER_WITH_UNIT = /\d\s*t?(BTC|sats?)\b/;

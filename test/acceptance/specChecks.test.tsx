@@ -17,8 +17,9 @@ import {
   typeText,
   waitForRoute,
 } from '../support/userActions';
+import { getTextContent, listRenderedTexts } from './renderedTexts';
 import { readAllTables, selectWalletRows } from './storedData';
-import { getTextContent, listRenderedTexts, visitEveryScreen } from './visitEveryScreen';
+import { visitEveryScreen } from './visitEveryScreen';
 
 const savings = new SampleWallet('Savings');
 const spending = new SampleWallet('Spending', { scriptType: 'p2tr' });
@@ -144,7 +145,7 @@ test('7. Address reuse', async () => {
   const app = await renderApp({ server, wallets: [savings], isSynced: false });
 
   await pressSyncButton();
-  await pressControls('Privacy review', /Warning.*Address used 2 times/);
+  await pressControls('Privacy review', /Warning.*Address used twice/);
 
   await waitForRoute(app, 'AddressDetail');
   expect(await screen.findByLabelText(address)).toBeOnTheScreen();

@@ -34,46 +34,50 @@ function buildHistory() {
   return { chain, keptTxid, dustTxid, paymentTxid };
 }
 
-const press =
-  (...names: (string | RegExp)[]) =>
-  () =>
-    pressControls(...names);
+function createPressStep(...names: (string | RegExp)[]) {
+  return () => pressControls(...names);
+}
 
-/** Each stop is a route, its parameters, and steps that each reveal a further state or menu. */
-function listStops([{ id: walletId }, emptyWallet], { keptTxid, dustTxid, paymentTxid }) {
+/** Each entry is a route, its parameters, and steps that each reveal a further state or menu. */
+function listRouteCases([{ id: walletId }, emptyWallet], { keptTxid, dustTxid, paymentTxid }) {
   const outpoints = [`${keptTxid}:0`, `${dustTxid}:0`, `${paymentTxid}:1`];
   return [
     ['Home'],
     ['Onboarding'],
-    ['SourceSettings', undefined, press('How to connect your node')],
-    ['SourceSettings', undefined, press('Tor'), press('Own server')],
-    ['AddWallet', undefined, press(/^Script type/), press('Cancel', /^Gap limit/)],
+    ['SourceSettings', undefined, createPressStep('How to connect your node')],
+    ['SourceSettings', undefined, createPressStep('Tor'), createPressStep('Own server')],
+    [
+      'AddWallet',
+      undefined,
+      createPressStep(/^Script type/),
+      createPressStep('Cancel', /^Gap limit/),
+    ],
     ['AddWallet', { opensScanner: true }],
     [
       'AddWallet',
       undefined,
       () => submitKeyText('New', BIP84_ZPUB).then(() => screen.findByText('Save wallet')),
     ],
-    ['ExportGuide', undefined, press('Sparrow')],
+    ['ExportGuide', undefined, createPressStep('Sparrow')],
     [
       'WalletDetail',
       { walletId },
-      press('UTXOs'),
-      press('Addresses'),
-      press('Wallet menu'),
-      press('Rename'),
-      press('Cancel', 'Wallet menu', /^Edit gap limit/),
-      press('Cancel', 'Wallet menu', 'Delete'),
+      createPressStep('UTXOs'),
+      createPressStep('Addresses'),
+      createPressStep('Wallet menu'),
+      createPressStep('Rename'),
+      createPressStep('Cancel', 'Wallet menu', /^Edit gap limit/),
+      createPressStep('Cancel', 'Wallet menu', 'Delete'),
     ],
     ['WalletDetail', { walletId: emptyWallet.id }],
     ['WalletInfo', { walletId }],
     ['ScriptTypeCheck', { walletId: emptyWallet.id }],
-    ['TransactionDetail', { walletId, txid: paymentTxid }, press(/Round payment/)],
+    ['TransactionDetail', { walletId, txid: paymentTxid }, createPressStep(/Round payment/)],
     ['TransactionDetail', { walletId, txid: keptTxid }],
     ['TransactionIo', { walletId, txid: paymentTxid, side: 'in' }],
     ['TransactionIo', { walletId, txid: paymentTxid, side: 'out' }],
     ['AddressDetail', { walletId, address: reusedAddress }],
-    ['UtxoDetail', { walletId, txid: dustTxid, vout: 0 }, press(/note/i)],
+    ['UtxoDetail', { walletId, txid: dustTxid, vout: 0 }, createPressStep(/note/i)],
     ['PrivacyReview'],
     ['FindingGroup', { walletId, kind: 'dust_received', isReviewed: false }],
     ['LinkCheck', { walletId, outpoint: outpoints[0] }],
@@ -88,7 +92,7 @@ function listStops([{ id: walletId }, emptyWallet], { keptTxid, dustTxid, paymen
         ),
     ],
     ['LabelTransfer', { walletId }],
-    ['Settings', undefined, press(/^Wipe all data/)],
+    ['Settings', undefined, createPressStep(/^Wipe all data/)],
   ];
 }
 
@@ -110,46 +114,26 @@ function waitUntilLoaded() {
 }
 
 /**
- * Launches the app with a synced history, and calls `inspect` on every screen, tab and menu.
- * Fails when the navigator has a route that no stop visits.
+ * Launches the app with a synced history, and calls `inspectScreen` on every screen, tab and menu.
+ * Fails when the navigator has a route that `listRouteCases` omits.
  */
-export async function visitEveryScreen(preferences, inspect: (routeName: string) => void) {
+export async function visitEveryScreen(preferences, inspectScreen: (routeName: string) => void) {
   const history = buildHistory();
   const wallets = [savings, new SampleWallet('Unused')];
   const app = await renderApp({ chain: history.chain, wallets, preferences });
   await app.syncAll();
-  const stops = listStops(app.wallets, history);
-  expect(new Set(stops.map(([routeName]) => routeName))).toEqual(
+  const routeCases = listRouteCases(app.wallets, history);
+  expect(new Set(routeCases.map(([routeName]) => routeName))).toEqual(
     new Set(getNavigation().getState().routeNames),
   );
 
-  for (const [routeName, parameters, ...steps] of stops) {
+  for (const [routeName, parameters, ...steps] of routeCases) {
     act(() => getNavigation().dispatch(StackActions.replace(routeName, parameters)));
     for (const runStep of [() => undefined, ...steps]) {
       await runStep();
       await waitUntilLoaded();
       expect(app.routeName).toBe(routeName);
-      inspect(routeName);
+      inspectScreen(routeName);
     }
   }
-}
-
-export function getTextContent(node): string {
-  return typeof node === 'string' ? node : node.children.map(getTextContent).join('');
-}
-
-/** Returns every text and accessibility text in `root`, those of hidden elements too. */
-export function listRenderedTexts(root): string[] {
-  return root
-    .findAll(node => typeof node.type === 'string')
-    .flatMap(node => [
-      node.type === 'Text' && getTextContent(node),
-      node.type === 'RNSVGTSpan' && node.props.content,
-      node.props.accessibilityLabel,
-      node.props['aria-label'],
-      node.props.accessibilityHint,
-      node.props.accessibilityValue?.text,
-      node.props['aria-valuetext'],
-    ])
-    .filter(Boolean);
 }

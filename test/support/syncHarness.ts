@@ -100,9 +100,9 @@ export class SyncHarness {
   async readState(walletId: string) {
     const state = await readWalletState(this.services, walletId);
     const totalSats = state.confirmedTotalSats + state.pendingTotalSats;
-    expect(sum(state.transactions.map(transaction => transaction.netSats))).toBe(totalSats);
-    expect(sum(state.utxos.map(utxo => utxo.valueSats))).toBe(totalSats);
-    expect(sum(state.addresses.map(address => address.balanceSats))).toBe(totalSats);
+    expect(sumNumbers(state.transactions.map(transaction => transaction.netSats))).toBe(totalSats);
+    expect(sumNumbers(state.utxos.map(utxo => utxo.valueSats))).toBe(totalSats);
+    expect(sumNumbers(state.addresses.map(address => address.balanceSats))).toBe(totalSats);
     return state;
   }
 
@@ -210,6 +210,6 @@ export async function waitUntil(condition: () => unknown, timeoutMs = 20_000) {
   }
 }
 
-function sum(values: number[]) {
+function sumNumbers(values: number[]) {
   return values.reduce((total, value) => total + value, 0);
 }
