@@ -94,13 +94,13 @@ export class LockService {
   }
 
   private async showPrompt(promptMessage: string): Promise<AuthenticationResult> {
-    const { biometrics, clock } = this.dependencies.device;
+    const { appLifecycle, biometrics, clock } = this.dependencies.device;
     const result = await this.runSystemDialog(() => biometrics.authenticate(promptMessage)).catch(
       (): AuthenticationResult => 'failed',
     );
     this.prompt = null;
-    if (result === 'success' && this.backgroundedAt !== null) {
-      // Time spent entering the passcode does not count as time away.
+    if (result === 'success' && appLifecycle.getStatus() === 'background') {
+      // The time in the background counts from here, and excludes entering the passcode.
       this.backgroundedAt = clock.now();
     }
     return result;
@@ -116,10 +116,17 @@ export class LockService {
       }
       return;
     }
-    if (this.backgroundedAt !== null && nowMs - this.backgroundedAt > MAX_SYSTEM_DIALOG_MS) {
+    if (this.backgroundedAt === null) {
+      return;
+    }
+    const durationMs = nowMs - this.backgroundedAt;
+    this.backgroundedAt = null;
+    // A dialog exempts one transition, even if its promise never settles.
+    this.systemDialog = null;
+    // `durationMs` is negative when the clock was set back.
+    if (durationMs < 0 || durationMs > MAX_SYSTEM_DIALOG_MS) {
       this.setLocked(this.isEnabled);
     }
-    this.backgroundedAt = null;
   }
 
   private async saveEnabled(isEnabled: boolean): Promise<void> {

@@ -133,6 +133,17 @@ describe('unlock', () => {
   });
 });
 
+it('locks on a late return after a prompt succeeded in the background', async () => {
+  const { lock, clock, appLifecycle } = await startLock();
+  appLifecycle.setStatus('background');
+  await lock.unlock('Unlock');
+
+  clock.advanceTime(MAX_SYSTEM_DIALOG_MS + 1);
+  appLifecycle.setStatus('active');
+
+  expect(lock.isLocked()).toBe(true);
+});
+
 describe('enableLock', () => {
   it.each([
     ['success', true],
@@ -171,6 +182,7 @@ describe('enableLock', () => {
 describe('runSystemDialog', () => {
   it.each([
     [1_000, false],
+    [-1_000, true],
     [MAX_SYSTEM_DIALOG_MS + 1, true],
   ])('after %d ms in the background has isLocked %s', async (durationMs, expectedIsLocked) => {
     const { lock, appLifecycle, clock } = await startUnlockedLock();
@@ -184,5 +196,16 @@ describe('runSystemDialog', () => {
     appLifecycle.setStatus('active');
 
     expect(lock.isLocked()).toBe(expectedIsLocked);
+  });
+
+  it('locks at the second background transition of a dialog that never settles', async () => {
+    const { lock, appLifecycle } = await startUnlockedLock();
+    void lock.runSystemDialog(() => createDeferred().promise);
+    appLifecycle.setStatus('background');
+    appLifecycle.setStatus('active');
+
+    appLifecycle.setStatus('background');
+
+    expect(lock.isLocked()).toBe(true);
   });
 });
