@@ -1,5 +1,6 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import type { Connectivity } from '../../application/ports/deviceServices';
+import { appLifecycle } from './appLifecycle';
 
 // By default netinfo polls a Google URL from its first use on. No other module may import it.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -13,7 +14,14 @@ function isConnected(state: NetInfoState): boolean {
 }
 
 export const connectivity: Connectivity = {
-  // `fetch` returns a cached state, and iOS sends no updates while the app is in the background.
+  // `fetch` would return a cached state.
   isOnline: async () => isConnected(await NetInfo.refresh()),
-  subscribe: listener => NetInfo.addEventListener(state => listener(isConnected(state))),
+  subscribe(listener) {
+    const subscriptions = [
+      NetInfo.addEventListener(state => listener(isConnected(state))),
+      // iOS sends no updates while the app is in the background. `refresh` calls the listeners.
+      appLifecycle.subscribe(status => status === 'active' && NetInfo.refresh()),
+    ];
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  },
 };

@@ -1,4 +1,4 @@
-import { NativeEventEmitter, NativeModules } from 'react-native';
+import { AppState, NativeEventEmitter, NativeModules } from 'react-native';
 import { connectivity } from '../../../../../src/core/infrastructure/device/connectivity';
 
 // netinfo's JavaScript is real. Its native module is a mock that, like iOS, omits reachability.
@@ -7,6 +7,7 @@ jest.mock('react-native', () => {
   const events = new EventEmitter();
   return {
     Platform: { OS: 'ios' },
+    AppState: { addEventListener: jest.fn(() => ({ remove: jest.fn() })) },
     NativeModules: { RNCNetInfo: { configure: jest.fn(), getCurrentState: jest.fn() } },
     NativeEventEmitter: jest.fn(() => events),
   };
@@ -34,6 +35,20 @@ it.each([
   getCurrentState.mockResolvedValue(nativeState);
 
   expect(await connectivity.isOnline()).toBe(expectedIsOnline);
+});
+
+it('reports a change that happened in the background', async () => {
+  const listener = jest.fn();
+  const unsubscribe = connectivity.subscribe(listener);
+  new NativeEventEmitter().emit('netInfo.networkStatusDidChange', OFFLINE_STATE);
+  getCurrentState.mockResolvedValue(WIFI_STATE);
+
+  const [, handleAppState] = AppState.addEventListener.mock.lastCall;
+  handleAppState('active');
+  await new Promise(setImmediate);
+  unsubscribe();
+
+  expect(listener).toHaveBeenLastCalledWith(true);
 });
 
 it('reports changes until unsubscribed', () => {
