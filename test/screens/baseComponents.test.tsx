@@ -1,7 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider, useQueryClient } from '@tanstack/react-query';
 import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { Amount } from '../../src/presentation/components/base/Amount';
 import {
@@ -10,6 +11,7 @@ import {
 } from '../../src/presentation/components/base/amountSize';
 import { Button } from '../../src/presentation/components/base/Button';
 import { Dialog } from '../../src/presentation/components/base/Dialog';
+import { DISMISSAL_DELAY_MS } from '../../src/presentation/components/base/modalQueue';
 import { Screen } from '../../src/presentation/components/base/Screen';
 import { Text } from '../../src/presentation/components/base/Text';
 import { TextField } from '../../src/presentation/components/base/TextField';
@@ -18,7 +20,7 @@ import { useDiscardGuard } from '../../src/presentation/hooks/useDiscardGuard';
 import { useDraft } from '../../src/presentation/hooks/useDraft';
 import { usePagedQuery } from '../../src/presentation/hooks/usePagedQuery';
 import { ErrorBoundary } from '../../src/presentation/screens/startup/ErrorBoundary';
-import { createQueryClient } from '../../src/presentation/store/queryClient';
+import { createQueryClient, reloadQueries } from '../../src/presentation/store/queryClient';
 import { SessionContext } from '../../src/presentation/store/session';
 
 function createSessionWrapper({ hideBalances = false, isLocked = false } = {}) {
@@ -102,6 +104,12 @@ describe('TextField', () => {
       importantForAutofill: 'no',
     });
   });
+
+  it('announces its error to screen readers', () => {
+    render(<TextField label="Label" error="Enter a label." />);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Enter a label.');
+  });
 });
 
 describe('Dialog', () => {
@@ -125,6 +133,29 @@ describe('Dialog', () => {
     screen.rerender(<Dialogs visibleTitles={['Second']} />);
     expect(await screen.findByText('Second')).toBeOnTheScreen();
     expect(screen.queryByText('First', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('stays presented when it reopens during the dismissal delay', async () => {
+    jest.useFakeTimers();
+    render(<Dialogs visibleTitles={['First']} />);
+    await act(() => jest.advanceTimersByTimeAsync(DISMISSAL_DELAY_MS));
+    screen.rerender(<Dialogs visibleTitles={[]} />);
+    await act(() => jest.advanceTimersByTimeAsync(DISMISSAL_DELAY_MS / 2));
+
+    screen.rerender(<Dialogs visibleTitles={['First', 'Second']} />);
+    await act(() => jest.advanceTimersByTimeAsync(DISMISSAL_DELAY_MS));
+    jest.useRealTimers();
+
+    expect(screen.getByText('First')).toBeOnTheScreen();
+  });
+
+  it('dismisses the keyboard when it opens', () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    render(<Dialogs visibleTitles={[]} />);
+
+    screen.rerender(<Dialogs visibleTitles={['First']} />);
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   it('is presented inside another dialog', async () => {
@@ -166,6 +197,56 @@ describe('queries', () => {
     result.current.loadMore();
 
     await waitFor(() => expect(result.current).toMatchObject({ items: rows, hasMore: false }));
+  });
+
+  /** Pages have one item, and each resolves only at a call of `resolvePage`. */
+  function renderDeferredPages() {
+    const offsets = [];
+    const resolvers = [];
+    function loadPage({ offset }) {
+      offsets.push(offset);
+      return new Promise(resolve => resolvers.push(() => resolve([offset])));
+    }
+    const { result } = renderHook(
+      () => ({ ...usePagedQuery(['rows'], loadPage, { pageSize: 1 }), client: useQueryClient() }),
+      { wrapper: createSessionWrapper() },
+    );
+    async function resolvePage() {
+      await waitFor(() => expect(resolvers).not.toHaveLength(0), { interval: 5 });
+      resolvers.shift()();
+    }
+    const waitForItems = items => waitFor(() => expect(result.current.items).toEqual(items));
+    return { result, offsets, resolvePage, waitForItems };
+  }
+
+  it('loads a page that was requested during a reload', async () => {
+    const { result, offsets, resolvePage, waitForItems } = renderDeferredPages();
+    await resolvePage();
+    await waitForItems([0]);
+    void reloadQueries(result.current.client);
+    await waitFor(() => expect(offsets).toEqual([0, 0]));
+
+    result.current.loadMore();
+    await resolvePage();
+    await resolvePage();
+
+    await waitForItems([0, 1]);
+  });
+
+  it('reads no further page of a cancelled reload', async () => {
+    const { result, offsets, resolvePage, waitForItems } = renderDeferredPages();
+    await resolvePage();
+    await waitForItems([0]);
+    result.current.loadMore();
+    await resolvePage();
+    await waitForItems([0, 1]);
+    result.current.reload();
+
+    await result.current.client.cancelQueries();
+    await resolvePage();
+    await act(async () => undefined);
+
+    expect(offsets).toEqual([0, 1, 0]);
   });
 
   it('describes a failure without its exception text', async () => {

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
+import { showErrorToast } from '../components/base/toast';
 import { useIsOnline } from './useIsOnline';
 import { useTheme } from './useTheme';
 
@@ -15,7 +16,7 @@ export function useSyncRefreshControl(
     // `enabled` has no effect on iOS.
     if (isOnline) {
       setIsRefreshing(true);
-      await runSync();
+      await runSync().catch(showErrorToast);
       setIsRefreshing(false);
     }
   }

@@ -53,6 +53,7 @@ export function DetailRow({
     <Touchable
       feedback="highlight"
       accessibilityLabel={copyText === undefined ? undefined : `Copy ${label}`}
+      aria-valuetext={copyText !== undefined && typeof value === 'string' ? value : undefined}
       onPress={() => (copyText === undefined ? onPress?.() : copyToClipboard(copyText, label))}
       style={styles.row}
     >

@@ -25,6 +25,8 @@ export function ListScreen<Item>({
           contentContainerStyle={contentStyle}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
+          // On Android, clipping a header or footer dismisses its dialog and blurs its field.
+          removeClippedSubviews={false}
           {...listProps}
         />
       )}

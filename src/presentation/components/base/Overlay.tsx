@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/useTheme';
@@ -28,6 +28,13 @@ export function Overlay({
   const frame = useSafeAreaFrame();
   const { isPresented, onWillShow, onHidden } = useModalQueue(isVisible);
   const [nestedQueue] = useState(createModalQueue);
+
+  // A keyboard that is already open emits no event, so the modal's content could not avoid it.
+  useEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
 
   if (!isPresented) {
     return null;

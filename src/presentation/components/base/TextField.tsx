@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { RADIUS, SPACING } from '../../../shared/theme/layout';
 import { FONTS, MAX_FONT_SCALE, TYPOGRAPHY } from '../../../shared/theme/typography';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -30,7 +31,7 @@ const VERBATIM_INPUT_PROPS: TextInputProps = {
   keyboardType: Platform.OS === 'android' ? 'visible-password' : 'ascii-capable',
 };
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   readonly label: string;
   /** Leaves `label` to screen readers, as for a search field. */
   readonly isLabelHidden?: boolean;
@@ -69,6 +70,7 @@ export function TextField({
   const validBorderColor = isFocused ? colors.accent : colors.border;
   const borderColor = isInvalid || error ? colors.high : validBorderColor;
   const message = error || hint;
+  useAnnouncement(error || null);
 
   return (
     <View style={[styles.field, style]}>
@@ -110,7 +112,6 @@ export function TextField({
           variant="caption"
           tone={error ? 'high' : 'secondary'}
           accessibilityRole={error ? 'alert' : undefined}
-          aria-live={error ? 'polite' : 'off'}
         >
           {message}
         </Text>

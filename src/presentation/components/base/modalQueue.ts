@@ -2,8 +2,14 @@ import { createContext, useContext, useEffect, useId, useRef } from 'react';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-/** The ids of the modals that want to be visible. Only the first one is presented. */
-export type ModalQueue = StoreApi<readonly string[]>;
+/**
+ * react-native-modal reports a modal as hidden before iOS has dismissed its view controller. The
+ * native `onDismiss` is no substitute: it never fires for a modal that failed to present.
+ */
+export const DISMISSAL_DELAY_MS = 100;
+
+/** The ids of the modals whose `isVisible` is true. Only the first one is presented. */
+type ModalQueue = StoreApi<readonly string[]>;
 
 export function createModalQueue(): ModalQueue {
   return createStore<readonly string[]>(() => []);
@@ -26,6 +32,7 @@ export function useModalQueue(isVisible: boolean): ModalPresentation {
   const queue = useContext(ModalQueueContext);
   const modalId = useId();
   const isOnScreen = useRef(false);
+  const dismissalTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const queueIndex = useStore(queue, modalIds => modalIds.indexOf(modalId));
 
   useEffect(() => {
@@ -37,16 +44,25 @@ export function useModalQueue(isVisible: boolean): ModalPresentation {
     }
   }, [queue, modalId, isVisible, queueIndex]);
 
-  useEffect(() => () => removeFromQueue(queue, modalId), [queue, modalId]);
+  useEffect(
+    () => () => {
+      clearTimeout(dismissalTimer.current);
+      removeFromQueue(queue, modalId);
+    },
+    [queue, modalId],
+  );
 
   return {
     isPresented: queueIndex === 0,
     onWillShow: () => {
+      clearTimeout(dismissalTimer.current);
       isOnScreen.current = true;
     },
     onHidden: () => {
-      isOnScreen.current = false;
-      removeFromQueue(queue, modalId);
+      dismissalTimer.current = setTimeout(() => {
+        isOnScreen.current = false;
+        removeFromQueue(queue, modalId);
+      }, DISMISSAL_DELAY_MS);
     },
   };
 }
