@@ -37,8 +37,9 @@ export async function compileToBytecode(code: string): Promise<number | null> {
 
 /**
  * Bundles `entryFile` with Metro and runs it on the Hermes VM, after `vm/globals.ts` and the
- * script `prelude`. Like index.js, `entryFile` imports src/polyfills.ts itself. Returns what it wrote with `console.log`,
- * or null without a binary. Rejects on an uncaught exception or an unhandled rejection.
+ * script `prelude`. Like index.js, `entryFile` imports src/polyfills.ts itself. Returns what it
+ * wrote with `console.log`, or null without a binary. Rejects on an uncaught exception or an
+ * unhandled rejection.
  */
 export async function runOnHermes(entryFile: string, prelude: string = ''): Promise<string | null> {
   const vm = findBinary(VM_DIRECTORY, 'hermes');

@@ -5,7 +5,7 @@ import { withTemporaryDirectory } from './temporaryDirectory';
 
 export type Platform = 'android' | 'ios';
 
-export interface Bundle {
+interface Bundle {
   readonly code: string;
   /** Every module of the bundle, relative to the project root and with `/` as separator. */
   readonly modulePaths: readonly string[];

@@ -6,7 +6,7 @@ import { deleteDatabase } from '../core/infrastructure/database/openDatabase';
 import type { Session } from '../presentation/store/session';
 import { openSession, type OpenSession } from './openSession';
 
-export type SessionState =
+type SessionState =
   | { readonly status: 'loading' }
   | { readonly status: 'open'; readonly session: Session }
   | { readonly status: 'open_failed'; readonly error: ErrorRecord; readonly failureCount: number }

@@ -8,10 +8,10 @@ import {
 } from '../../shared/format/amount';
 import { usePreferences } from './usePreferences';
 
-export type AmountOptions = Partial<Omit<AmountFormat, 'network'>>;
+type AmountOptions = Partial<Omit<AmountFormat, 'network'>>;
 
 /** While balances are hidden, both functions return "•••". */
-export interface AmountFormatter {
+interface AmountFormatter {
   readonly isHidden: boolean;
   /** Uses the preferred unit unless `options.unit` is set. */
   readonly formatAmount: (sats: number, network: Network, options?: AmountOptions) => string;

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useRef, useState, type ReactElement } from 'react';
 import { ConfirmDialog } from '../components/base/ConfirmDialog';
 
-export interface DiscardGuard {
+interface DiscardGuard {
   /** Render it anywhere in the screen. */
   readonly discardDialog: ReactElement;
   /** Call it after a save and before navigating, so that no question is asked. */

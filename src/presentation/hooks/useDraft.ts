@@ -3,7 +3,8 @@ import { useSession } from './useSession';
 
 /**
  * Like `useState`, but the value survives the lock, which unmounts every screen. It is held in
- * memory under `key`, and any other unmount discards it. Never use it for key text.
+ * memory under `key`, and any other unmount discards it. It must not hold text that the
+ * secret guard has not accepted.
  */
 export function useDraft<Value>(
   key: string,

@@ -20,7 +20,7 @@ export function useRevealFocusedInput(scrollRef: RefObject<ScrollView | null>): 
     if (contentRef.current === null) {
       return;
     }
-    // The callback is not called for a field outside this scroll view, such as one in a dialog.
+    // The callback is not called for a field that is not a descendant of this scroll view.
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       contentRef.current,
       (_left, top, _width, height) => {

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { detectSecret, type SecretField } from '../../core/domain/import/detectSecret';
 
-export interface SecretGuard {
+interface SecretGuard {
   /** True from a rejection until the next accepted text. Render `SecretNotice` while it is. */
   readonly isSecretRejected: boolean;
   /** Returns `text`, or "" when it holds a secret. Only the result may be kept in state. */

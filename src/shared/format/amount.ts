@@ -22,16 +22,12 @@ export interface AmountFormat {
   readonly showsUnit?: boolean;
 }
 
-export interface AmountParts {
+interface AmountParts {
   readonly sign: string;
   /** Everything before the first digit that is not 0. */
   readonly leadingZeros: string;
   readonly significantDigits: string;
   readonly unitName: string;
-}
-
-export function getUnitName(unit: DisplayUnit, network: Network): string {
-  return UNIT_NAMES[network][unit];
 }
 
 /** Works on the decimal digits, so that no floating-point division can round the amount. */
@@ -58,7 +54,7 @@ export function splitAmount(sats: number, format: AmountFormat): AmountParts {
     sign: getSign(sats, format.isSigned ?? false),
     leadingZeros: digits.slice(0, significantIndex),
     significantDigits: digits.slice(significantIndex),
-    unitName: getUnitName(format.unit, format.network),
+    unitName: UNIT_NAMES[format.network][format.unit],
   };
 }
 

@@ -11,7 +11,7 @@ export function formatDate(timeMs: number): string {
 }
 
 /** Returns "24 Jul", with the year when it is not the current one. */
-export function formatShortDate(timeMs: number, nowMs: number): string {
+function formatShortDate(timeMs: number, nowMs: number): string {
   return dayjs(timeMs).isSame(nowMs, 'year') ? dayjs(timeMs).format('D MMM') : formatDate(timeMs);
 }
 

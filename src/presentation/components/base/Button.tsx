@@ -10,9 +10,9 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** "secondary" has an outline. "plain" has none, for the action bar. */
-export type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'destructive' | 'link';
+type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'destructive' | 'link';
 
-export interface ButtonProps {
+interface ButtonProps {
   readonly label: string;
   readonly onPress: () => void;
   readonly variant?: ButtonVariant;
