@@ -95,6 +95,7 @@ export async function createServices(
     addresses: new SqlAddressQueries(database),
     transactions: new TransactionService({
       transactionRepository,
+      walletRepository,
       connectionPool,
       scheduler,
       events,

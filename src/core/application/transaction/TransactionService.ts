@@ -1,4 +1,5 @@
 import { AppError } from '../../domain/errors/AppError';
+import { assertSameNetwork } from '../../domain/transaction/blockHeader';
 import { decodeVerifiedTransaction } from '../../domain/transaction/decodeTransaction';
 import { formatOutpoint } from '../../domain/transaction/outpoint';
 import type { Outpoint, Transaction, TransactionOutput } from '../../domain/transaction/types';
@@ -9,11 +10,13 @@ import type {
   TransactionDetail,
   TransactionRepository,
 } from '../ports/transactionRepository';
+import type { WalletRepository } from '../ports/walletRepository';
 import type { ConnectionPool } from '../sync/ConnectionPool';
 import type { TaskScheduler } from '../TaskScheduler';
 
 interface Dependencies {
   readonly transactionRepository: TransactionRepository;
+  readonly walletRepository: Pick<WalletRepository, 'getWallet'>;
   readonly connectionPool: Pick<ConnectionPool, 'getConnection'>;
   readonly scheduler: TaskScheduler;
   readonly events: AppEvents;
@@ -57,8 +60,10 @@ export class TransactionService {
     outputs: Map<string, TransactionOutput>,
     signal: AbortSignal,
   ): Promise<void> {
-    const { connectionPool, scheduler } = this.dependencies;
+    const { walletRepository, connectionPool, scheduler } = this.dependencies;
+    const wallet = await walletRepository.getWallet(walletId);
     const source = await connectionPool.getConnection(walletId);
+    assertSameNetwork(source.genesisHash, wallet.network);
     const parentTxids = [...new Set(outpoints.map(outpoint => outpoint.txid))];
     const requests = parentTxids.map(async parentTxid => {
       const rawHex = await source.getTx(parentTxid, signal);
