@@ -1,7 +1,7 @@
 import { FakeChain } from '../../../dev/fakes/FakeChain';
 import { SampleWallet } from '../../../dev/fakes/SampleWallet';
 import { parseDescriptor } from '../../../src/core/domain/descriptor/parseDescriptor';
-import { GET_HISTORY, startServer, SyncHarness } from '../../support/syncHarness';
+import { GET_HISTORY, startServer, SyncHarness, waitUntil } from '../../support/syncHarness';
 
 const wallet = new SampleWallet('Savings');
 
@@ -110,6 +110,21 @@ describe('checkHistory', () => {
     await checkHistory();
 
     expect(server.connectionCount).toBe(2);
+  });
+
+  it('closes the connection when it is aborted during a stalled handshake', async () => {
+    const { server, checkHistory } = await setUpImport();
+    const abortController = new AbortController();
+    server.interceptRequest = () => {
+      abortController.abort();
+      return { action: 'stall' };
+    };
+
+    await expect(checkHistory(20, abortController.signal)).rejects.toMatchObject({
+      code: 'cancelled',
+    });
+
+    await waitUntil(() => server.openConnectionCount === 0);
   });
 
   it('sends no script hash when it is aborted while connecting', async () => {

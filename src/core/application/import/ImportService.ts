@@ -13,7 +13,6 @@ import { parseWalletExport } from '../../domain/import/parseWalletExport';
 import type { CandidateChoice, WalletCandidate } from '../../domain/import/types';
 import { assertSameNetwork } from '../../domain/transaction/blockHeader';
 import { assertGapLimit } from '../../domain/wallet/walletRules';
-import { assertNotAborted, rejectOnAbort } from '../abort';
 import type { ChainSource } from '../ports/chainSource';
 import type { WalletRepository } from '../ports/walletRepository';
 import type { ConnectionPool } from '../sync/ConnectionPool';
@@ -98,9 +97,8 @@ export class ImportService {
     signal: AbortSignal,
   ): Promise<boolean> {
     assertGapLimit(gapLimit);
-    assertNotAborted(signal);
     const { connectionPool } = this.dependencies;
-    return connectionPool.withTemporaryConnection(async source => {
+    return connectionPool.withTemporaryConnection(signal, async source => {
       assertSameNetwork(source.genesisHash, descriptor.network);
       for (const chain of listChains(descriptor)) {
         const deriveAddress = createAddressDeriver(descriptor, chain);
@@ -108,7 +106,7 @@ export class ImportService {
           const endIndex = Math.min(startIndex + HISTORY_BATCH_SIZE, gapLimit);
           const addresses = await this.deriveRange(deriveAddress, startIndex, endIndex);
           const requests = addresses.map(address => checkAddressHistory(source, address, signal));
-          const results = await rejectOnAbort(Promise.all(requests), signal);
+          const results = await Promise.all(requests);
           if (results.includes(true)) {
             return true;
           }

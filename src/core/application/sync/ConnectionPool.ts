@@ -1,7 +1,7 @@
 import mitt from 'mitt';
 import { AppError } from '../../domain/errors/AppError';
 import type { SourceConfig } from '../../domain/source/types';
-import { assertNotAborted } from '../abort';
+import { assertNotAborted, rejectOnAbort } from '../abort';
 import type { ChainSource, ChainSourceConnector } from '../ports/chainSource';
 import type { SourceRepository } from '../ports/sourceRepository';
 
@@ -52,16 +52,18 @@ export class ConnectionPool {
     return connection.source;
   }
 
-  /** Runs `operation` on a connection that no wallet shares, and closes it afterwards. */
+  /** Runs `operation` on a connection that no wallet shares, and closes it afterwards or on abort. */
   async withTemporaryConnection<Result>(
+    signal: AbortSignal,
     operation: (source: ChainSource) => Promise<Result>,
   ): Promise<Result> {
-    const signal = this.getSessionSignal();
+    const sessionSignal = this.getSessionSignal();
     const config = await this.loadConfig();
+    assertNotAborted(sessionSignal);
     assertNotAborted(signal);
     const key = Symbol('temporary connection');
     try {
-      return await operation(await this.openConnection(key, config).source);
+      return await rejectOnAbort(this.openConnection(key, config).source.then(operation), signal);
     } finally {
       this.closeConnection(key);
     }
