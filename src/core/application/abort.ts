@@ -23,6 +23,6 @@ export function rejectOnAbort<Result>(
   });
 }
 
-function createCancellationError(): AppError {
+export function createCancellationError(): AppError {
   return new AppError('cancelled', 'the operation was aborted');
 }

@@ -16,6 +16,7 @@ import {
   parseUnspentOutputs,
 } from './electrumResults';
 import { JsonRpcClient } from './JsonRpcClient';
+import type { RequestWindow } from './RequestWindow';
 import { ScriptHashSubscriptions, SUBSCRIBE_METHOD } from './ScriptHashSubscriptions';
 
 /** An empty name does not identify the app to the server. */
@@ -35,7 +36,7 @@ export class ElectrumChainSource implements ChainSource {
   private listener: ChainSourceListener | null = null;
   private tipNotificationCount = 0;
 
-  private constructor(socket: Socket, clock: Clock) {
+  private constructor(socket: Socket, clock: Clock, requestWindow: RequestWindow) {
     this.client = new JsonRpcClient(
       socket,
       {
@@ -44,6 +45,7 @@ export class ElectrumChainSource implements ChainSource {
         onFailure: () => this.listener?.onDisconnect(),
       },
       clock,
+      requestWindow,
     );
     this.subscriptions = new ScriptHashSubscriptions(this.client);
   }
@@ -53,9 +55,10 @@ export class ElectrumChainSource implements ChainSource {
     socket: Socket,
     listener: ChainSourceListener,
     clock: Clock,
+    requestWindow: RequestWindow,
     signal: AbortSignal,
   ): Promise<ElectrumChainSource> {
-    const source = new ElectrumChainSource(socket, clock);
+    const source = new ElectrumChainSource(socket, clock, requestWindow);
     try {
       await source.negotiateVersion(signal);
       const [genesis] = await Promise.all([

@@ -1,16 +1,12 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
+import { createCancellationError } from '../../application/abort';
 import type { Clock } from '../../application/ports/deviceServices';
 import type { Socket } from '../../application/ports/socket';
-import { AppError } from '../../domain/errors/AppError';
-import {
-  classifyServerError,
-  createCancelledError,
-  createMalformedError,
-  isRecord,
-} from './electrumErrors';
+import { AppError, hasErrorCode } from '../../domain/errors/AppError';
+import { classifyServerError, createMalformedError, isRecord } from './electrumErrors';
 import { LineFramer } from './LineFramer';
 import { Queue } from './Queue';
-import { RequestWindow } from './RequestWindow';
+import type { RequestWindow } from './RequestWindow';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 export const IDLE_INTERVAL_MS = 60_000;
@@ -54,7 +50,6 @@ function parseMessage(line: string): Record<string, unknown> {
 /** Pipelines single requests over one socket, and matches the responses by id. */
 export class JsonRpcClient {
   private readonly framer = new LineFramer();
-  private readonly window = new RequestWindow();
   private readonly subscriptionQueue = new Queue<Call>();
   private readonly requestQueue = new Queue<Call>();
   private readonly callsInFlight = new Map<number, Call>();
@@ -71,6 +66,7 @@ export class JsonRpcClient {
     private readonly socket: Socket,
     private readonly listener: JsonRpcListener,
     private readonly clock: Clock,
+    private readonly requestWindow: RequestWindow,
   ) {
     socket.startReading({
       onData: chunk => this.handleChunk(chunk),
@@ -81,7 +77,7 @@ export class JsonRpcClient {
   /** Throws the error that ended the connection, or `cancelled` when `signal` is aborted. */
   assertUsable(signal?: AbortSignal): void {
     if (signal?.aborted) {
-      throw createCancelledError();
+      throw createCancellationError();
     }
     if (this.terminalError !== null) {
       throw this.terminalError;
@@ -107,7 +103,7 @@ export class JsonRpcClient {
 
   close(): void {
     if (this.terminalError === null) {
-      this.terminate(createCancelledError());
+      this.terminate(createCancellationError());
     }
   }
 
@@ -124,7 +120,7 @@ export class JsonRpcClient {
     const wasIdle = this.callsInFlight.size === 0;
     const now = this.clock.now();
     const lines: string[] = [];
-    while (this.window.hasCapacity(this.callsInFlight.size)) {
+    while (this.requestWindow.hasCapacity(this.callsInFlight.size)) {
       const call = this.subscriptionQueue.dequeue() ?? this.requestQueue.dequeue();
       if (call === undefined) {
         break;
@@ -167,8 +163,8 @@ export class JsonRpcClient {
     const { id, method, params, error } = message;
     if (typeof id === 'number') {
       this.handleResponse(id, message);
-    } else if (typeof method === 'string' && Array.isArray(params)) {
-      this.listener.onNotification(method, params);
+    } else if (typeof method === 'string') {
+      this.listener.onNotification(method, Array.isArray(params) ? params : []);
     } else if (error) {
       // Any request in flight may be the one that failed.
       throw classifyServerError(error, null);
@@ -186,9 +182,11 @@ export class JsonRpcClient {
     while (this.oldestId < this.nextId && !this.callsInFlight.has(this.oldestId)) {
       this.oldestId++;
     }
-    this.window.recordLatency(this.clock.now() - call.writtenAt);
+    this.requestWindow.recordLatency(this.clock.now() - call.writtenAt);
     if (error !== undefined && error !== null) {
-      call.reject(classifyServerError(error, call.method));
+      const serverError = classifyServerError(error, call.method);
+      this.shrinkWindowOnOverload(serverError);
+      call.reject(serverError);
       return;
     }
     try {
@@ -234,7 +232,7 @@ export class JsonRpcClient {
   /** A written call stays in `callsInFlight`, because the server still answers it. */
   private readonly rejectAbortedCalls = (): void => {
     const isAborted = (call: Call): boolean => call.signal?.aborted === true;
-    const error = createCancelledError();
+    const error = createCancellationError();
     [...this.callsInFlight.values()]
       .filter(isAborted)
       .concat(this.removeQueuedCalls(isAborted))
@@ -249,8 +247,15 @@ export class JsonRpcClient {
 
   private fail(error: unknown): void {
     if (this.terminalError === null) {
+      this.shrinkWindowOnOverload(error);
       this.terminate(error);
       this.listener.onFailure();
+    }
+  }
+
+  private shrinkWindowOnOverload(error: unknown): void {
+    if (hasErrorCode(error, 'request_timeout', 'server_busy')) {
+      this.requestWindow.recordOverload(this.callsInFlight.size);
     }
   }
 

@@ -31,17 +31,20 @@ export function isRecord(value: unknown): value is Record<string, unknown> {
 export function classifyServerError(error: unknown, method: string | null): AppError {
   const { code, message } = isRecord(error) ? error : { code: null, message: error };
   const text = typeof message === 'string' ? message.slice(0, MAX_SERVER_TEXT_LENGTH) : '';
-  const isUnknownTxid = method === 'blockchain.transaction.get' && code === DAEMON_ERROR;
   const errorCode =
     ERROR_CODES_BY_MESSAGE.find(([pattern]) => pattern.test(text))?.[1] ??
-    (isUnknownTxid ? 'transaction_not_found' : 'server_error');
+    classifyByMethod(method, code);
   return new AppError(errorCode, `${method ?? 'a request'} failed: ${JSON.stringify(text)}`);
+}
+
+function classifyByMethod(method: string | null, code: unknown): SourceErrorCode {
+  if (method === 'blockchain.transaction.get' && code === DAEMON_ERROR) {
+    return 'transaction_not_found';
+  }
+  // Whatever the server's reason, the history can take the place of a subscription.
+  return method === 'blockchain.scripthash.subscribe' ? 'subscription_refused' : 'server_error';
 }
 
 export function createMalformedError(expectation: string): AppError {
   return new AppError('response_malformed', `expected ${expectation}`);
-}
-
-export function createCancelledError(): AppError {
-  return new AppError('cancelled', 'the operation was cancelled');
 }

@@ -1,3 +1,4 @@
+import { assertNotAborted, rejectOnAbort } from '../../application/abort';
 import type { CertificateRepository } from '../../application/ports/certificateRepository';
 import type { DeviceServices } from '../../application/ports/deviceServices';
 import type { Socket } from '../../application/ports/socket';
@@ -6,7 +7,6 @@ import type { SourceErrorCode } from '../../domain/errors/sourceErrorCodes';
 import { selectSocketEndpoint } from '../../domain/source/sourceRules';
 import type { SourceConfig } from '../../domain/source/types';
 import { negotiateSocksSession, openSocksTunnel } from '../socks/socks5';
-import { createCancelledError } from './electrumErrors';
 import { verifyCertificate } from './verifyCertificate';
 
 const STEP_TIMEOUT_MS = 15_000;
@@ -28,9 +28,7 @@ export async function openConnection(
   signal: AbortSignal,
 ): Promise<Socket> {
   const endpoint = selectSocketEndpoint(config);
-  if (signal.aborted) {
-    throw createCancelledError();
-  }
+  assertNotAborted(signal);
   const hasProxy = config.proxy !== null;
   const connecting = device.connectSocket(endpoint, STEP_TIMEOUT_MS);
   try {
@@ -63,19 +61,11 @@ function awaitStep<Result>(
   timeoutMs = STEP_TIMEOUT_MS,
 ): Promise<Result> {
   let timer: ReturnType<typeof setTimeout>;
-  let cancel: () => void;
-  return new Promise<Result>((resolve, reject) => {
+  const timedStep = new Promise<Result>((resolve, reject) => {
     const fail = (cause: unknown): void =>
       reject(cause instanceof AppError ? cause : new AppError(failureCode, String(cause)));
     timer = setTimeout(() => fail(`no result within ${timeoutMs} ms`), timeoutMs);
-    cancel = () => reject(createCancelledError());
-    signal.addEventListener('abort', cancel);
-    if (signal.aborted) {
-      cancel();
-    }
     step.then(resolve, fail);
-  }).finally(() => {
-    clearTimeout(timer);
-    signal.removeEventListener('abort', cancel);
   });
+  return rejectOnAbort(timedStep, signal).finally(() => clearTimeout(timer));
 }

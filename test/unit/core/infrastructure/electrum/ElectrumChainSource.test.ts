@@ -1,5 +1,6 @@
 import { ElectrumChainSource } from '../../../../../src/core/infrastructure/electrum/ElectrumChainSource';
 import { IDLE_INTERVAL_MS } from '../../../../../src/core/infrastructure/electrum/JsonRpcClient';
+import { RequestWindow } from '../../../../../src/core/infrastructure/electrum/RequestWindow';
 import { flushMicrotasks, ScriptedSocket } from '../../../../support/ScriptedSocket';
 
 const GENESIS_HEADER =
@@ -24,7 +25,13 @@ const notifyTip = (tip: object) => ({ method: 'blockchain.headers.subscribe', pa
 function startHandshake(handshakeSignal = signal) {
   const socket = new ScriptedSocket();
   const listener = { onTipChange: jest.fn(), onDisconnect: jest.fn() };
-  const connecting = ElectrumChainSource.connect(socket, listener, Date, handshakeSignal);
+  const connecting = ElectrumChainSource.connect(
+    socket,
+    listener,
+    Date,
+    new RequestWindow(),
+    handshakeSignal,
+  );
   return { socket, listener, connecting };
 }
 

@@ -2,12 +2,18 @@ import {
   IDLE_INTERVAL_MS,
   JsonRpcClient,
 } from '../../../../../src/core/infrastructure/electrum/JsonRpcClient';
+import { RequestWindow } from '../../../../../src/core/infrastructure/electrum/RequestWindow';
 import { flushMicrotasks, ScriptedSocket } from '../../../../support/ScriptedSocket';
 
 function createClient() {
   const socket = new ScriptedSocket();
   const listener = { onNotification: jest.fn(), onIdle: jest.fn(), onFailure: jest.fn() };
-  const client = new JsonRpcClient(socket, listener, { now: () => Date.now() });
+  const client = new JsonRpcClient(
+    socket,
+    listener,
+    { now: () => Date.now() },
+    new RequestWindow(),
+  );
   /** Resolves with the result, or with `{ errorCode }`. */
   const call = (method = 'get', signal?: AbortSignal) =>
     client
@@ -150,6 +156,7 @@ describe('reading', () => {
     ['padding', '{"id":0,"result":7      }\n'],
     ['a carriage return', '{"id":0,"result":7}\r\n'],
     ['an empty line before it', '\n{"id":0,"result":7}\n'],
+    ['a notification without params before it', '{"method":"x"}\n{"id":0,"result":7}\n'],
     ['a null error', '{"id":0,"result":7,"error":null}\n'],
   ])('reads a response with %s', async (_, text) => {
     const { socket, call } = createClient();

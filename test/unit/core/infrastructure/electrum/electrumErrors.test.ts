@@ -45,6 +45,14 @@ it.each([[{ code: 2, message: 'daemon error' }], [42], [{ message: {} }], [[]]])
   },
 );
 
+it.each([
+  ['too many scripthashes', 'subscription_refused'],
+  ['unknown method', 'subscription_refused'],
+  ['history too large', 'history_too_large'],
+])('classifies "%s" for a subscription as %s', (message, expectedCode) => {
+  expect(classifyServerError(message, 'blockchain.scripthash.subscribe').code).toBe(expectedCode);
+});
+
 it('keeps the text of the server out of the details that users see', () => {
   const error = classifyServerError('Update your wallet at example.test', 'server.version');
 

@@ -4,12 +4,12 @@ import { flushMicrotasks, ScriptedSocket } from '../../../../support/ScriptedSoc
 
 const ONION_HOST = `${'a'.repeat(56)}.onion`;
 const PROXY = { host: '127.0.0.1', port: 9050 };
-const DIRECT = { mode: 'own', host: 'electrum.test', port: 50001, useTls: false, proxy: null };
-const TOR = { ...DIRECT, mode: 'tor_public', proxy: PROXY };
+const OWN_SOURCE = { mode: 'own', host: 'electrum.test', port: 50001, useTls: false, proxy: null };
+const TOR_SOURCE = { ...OWN_SOURCE, mode: 'tor_public', proxy: PROXY };
 const LOGIN_ACCEPTED = [5, 2, 1, 0];
 
 /** The connector records its calls and opens nothing. `outcome` is "opened" or the error. */
-function open(config, socket: unknown = new ScriptedSocket()) {
+function startOpening(config, socket: unknown = new ScriptedSocket()) {
   const controller = new AbortController();
   const connectSocket = jest.fn(async () => {
     if (socket instanceof Error) {
@@ -30,16 +30,20 @@ afterEach(() => jest.useRealTimers());
 
 describe('route', () => {
   it.each([
-    ['an onion host without a proxy', { ...DIRECT, host: ONION_HOST }, 'proxy_required'],
+    ['an onion host without a proxy', { ...OWN_SOURCE, host: ONION_HOST }, 'proxy_required'],
     [
       'an upper-case onion host with a root label',
-      { ...DIRECT, host: 'A.ONION.' },
+      { ...OWN_SOURCE, host: 'A.ONION.' },
       'proxy_required',
     ],
-    ['tor_public without a proxy', { ...TOR, proxy: null }, 'proxy_required'],
-    ['an onion proxy', { ...TOR, proxy: { host: ONION_HOST, port: 9050 } }, 'proxy_is_onion'],
+    ['tor_public without a proxy', { ...TOR_SOURCE, proxy: null }, 'proxy_required'],
+    [
+      'an onion proxy',
+      { ...TOR_SOURCE, proxy: { host: ONION_HOST, port: 9050 } },
+      'proxy_is_onion',
+    ],
   ])('refuses %s before opening a socket', async (_, config, code) => {
-    const { connectSocket, outcome } = open(config);
+    const { connectSocket, outcome } = startOpening(config);
 
     expect(await outcome).toMatchObject({ code });
     expect(connectSocket).not.toHaveBeenCalled();
@@ -48,7 +52,10 @@ describe('route', () => {
   it.each(['own', 'tor_public', 'direct_public'])(
     'tries only the proxy in mode %s when the proxy refuses',
     async mode => {
-      const { connectSocket, outcome } = open({ ...TOR, mode }, new Error('ECONNREFUSED'));
+      const { connectSocket, outcome } = startOpening(
+        { ...TOR_SOURCE, mode },
+        new Error('ECONNREFUSED'),
+      );
 
       expect(await outcome).toMatchObject({ code: 'proxy_unreachable' });
       expect(connectSocket.mock.calls).toEqual([[PROXY, 15_000]]);
@@ -56,7 +63,7 @@ describe('route', () => {
   );
 
   it('rejects with server_unreachable when a direct connection is refused', async () => {
-    const { outcome } = open(DIRECT, new Error('ECONNREFUSED'));
+    const { outcome } = startOpening(OWN_SOURCE, new Error('ECONNREFUSED'));
 
     expect(await outcome).toMatchObject({ code: 'server_unreachable' });
   });
@@ -70,7 +77,7 @@ describe('SOCKS5', () => {
   ])('reads exactly a reply with a bound %s address', async (_, address) => {
     const socket = new ScriptedSocket([...LOGIN_ACCEPTED, 5, 0, 0, ...address, 0, 0, 0x7b]);
 
-    expect(await open(TOR, socket).outcome).toBe('opened');
+    expect(await startOpening(TOR_SOURCE, socket).outcome).toBe('opened');
     expect(socket.unreadBytes).toEqual([0x7b]);
   });
 
@@ -83,19 +90,19 @@ describe('SOCKS5', () => {
   ])('closes the socket when the proxy %s', async (_, reply, code) => {
     const socket = new ScriptedSocket(reply);
 
-    expect(await open(TOR, socket).outcome).toMatchObject({ code });
+    expect(await startOpening(TOR_SOURCE, socket).outcome).toMatchObject({ code });
     expect(socket.isClosed).toBe(true);
   });
 });
 
 describe('timeouts', () => {
   it.each([
-    ['the proxy greeting', TOR, [], 15_000, 'proxy_unreachable'],
-    ['the tunnel', TOR, LOGIN_ACCEPTED, 60_000, 'tunnel_failed'],
-    ['the TLS handshake', { ...DIRECT, useTls: true }, [], 15_000, 'tls_failed'],
+    ['the proxy greeting', TOR_SOURCE, [], 15_000, 'proxy_unreachable'],
+    ['the tunnel', TOR_SOURCE, LOGIN_ACCEPTED, 60_000, 'tunnel_failed'],
+    ['the TLS handshake', { ...OWN_SOURCE, useTls: true }, [], 15_000, 'tls_failed'],
   ])('ends %s at its deadline', async (_, config, reply, timeoutMs, code) => {
     const socket = new ScriptedSocket(reply);
-    const { outcome } = open(config, socket);
+    const { outcome } = startOpening(config, socket);
 
     await jest.advanceTimersByTimeAsync(timeoutMs - 1);
     expect(socket.isClosed).toBe(false);
@@ -106,7 +113,7 @@ describe('timeouts', () => {
   });
 
   it('ends a connect that never settles, such as a stuck DNS lookup', async () => {
-    const { outcome } = open(DIRECT, new Promise(() => {}));
+    const { outcome } = startOpening(OWN_SOURCE, new Promise(() => {}));
 
     await jest.advanceTimersByTimeAsync(15_000);
 
@@ -117,7 +124,7 @@ describe('timeouts', () => {
 describe('abort', () => {
   it('closes the socket and leaves no timer while the tunnel opens', async () => {
     const socket = new ScriptedSocket(LOGIN_ACCEPTED);
-    const { controller, outcome } = open(TOR, socket);
+    const { controller, outcome } = startOpening(TOR_SOURCE, socket);
     await flushMicrotasks();
 
     controller.abort();
@@ -129,8 +136,8 @@ describe('abort', () => {
 
   it('closes a socket that connects after the abort', async () => {
     const socket = new ScriptedSocket();
-    const { controller, outcome } = open(
-      DIRECT,
+    const { controller, outcome } = startOpening(
+      OWN_SOURCE,
       new Promise(resolve => setTimeout(resolve, 100, socket)),
     );
 
