@@ -1,3 +1,4 @@
+import { assertNotAborted, createCancellationError } from '../../src/core/application/abort';
 import type {
   ChainSource,
   ChainSourceConnector,
@@ -30,17 +31,13 @@ export class FakeConnector {
   connectionError: AppError | null = null;
   /** Runs before each call is answered: throw to refuse it, or return a promise to delay it. */
   beforeCall: (call: ChainSourceCall) => unknown = () => undefined;
-  /** Subscriptions past this count on one connection reject with `subscription_refused`. */
-  maxSubscriptionCount = Infinity;
   private readonly sources: FakeChainSource[] = [];
 
   constructor(readonly chain: FakeChain) {}
 
   readonly connect: ChainSourceConnector = async (config, listener, signal) => {
     const connectionId = this.configs.push(config) - 1;
-    if (signal.aborted) {
-      throw createCancelledError();
-    }
+    assertNotAborted(signal);
     if (this.connectionError !== null) {
       throw this.connectionError;
     }
@@ -104,12 +101,8 @@ export class FakeChainSource implements ChainSource {
     onChange: () => void,
     signal: AbortSignal,
   ): Promise<string | null> {
-    const listeners = this.changeListeners.get(scriptHash);
-    const { maxSubscriptionCount } = this.connector;
-    if (listeners === undefined && this.changeListeners.size >= maxSubscriptionCount) {
-      throw new AppError('subscription_refused', `maxSubscriptionCount is ${maxSubscriptionCount}`);
-    }
-    this.changeListeners.set(scriptHash, (listeners ?? new Set<() => void>()).add(onChange));
+    const listeners = this.changeListeners.get(scriptHash) ?? new Set();
+    this.changeListeners.set(scriptHash, listeners.add(onChange));
     const cachedStatus = this.cachedStatuses.get(scriptHash);
     if (cachedStatus !== undefined) {
       return cachedStatus;
@@ -148,7 +141,7 @@ export class FakeChainSource implements ChainSource {
   }
 
   close(): void {
-    this.endConnection(createCancelledError());
+    this.endConnection(createCancellationError());
   }
 
   disconnect(): void {
@@ -170,7 +163,7 @@ export class FakeChainSource implements ChainSource {
     computeResult: () => Result,
   ): Promise<Result> {
     if (signal.aborted || this.closeError !== null) {
-      throw this.closeError ?? createCancelledError();
+      throw this.closeError ?? createCancellationError();
     }
     const call = { connectionId: this.connectionId, method, parameter };
     this.connector.calls.push(call);
@@ -207,8 +200,4 @@ export class FakeChainSource implements ChainSource {
 
 function toBlockHeader({ height, hash, previousHash, time }: FakeBlock): BlockHeader {
   return { height, hash, previousHash, time };
-}
-
-function createCancelledError(): AppError {
-  return new AppError('cancelled', 'the call was cancelled');
 }

@@ -15,6 +15,8 @@ export function createSqlCipherFile(path: string): DatabaseFile {
   return {
     async open(encryptionKey) {
       const database = new Database(path);
+      // SQLCipher would also print a wrong key's errors, which the caller receives, to stderr.
+      database.exec('PRAGMA cipher_log_level = NONE');
       database.exec(`PRAGMA key = "${encryptionKey}"`);
       return new SqlCipherConnection(database);
     },

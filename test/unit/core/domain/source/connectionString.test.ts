@@ -1,3 +1,4 @@
+import { TEST_VECTOR_PHRASE } from '../../../../../dev/fakes/secretVectors';
 import { parseConnectionString } from '../../../../../src/core/domain/source/connectionString';
 
 const ONION_HOST = `${'a'.repeat(56)}.onion`;
@@ -39,7 +40,7 @@ it.each([
   ['first.local:50001\nsecond.local:50001', 'connection_string_invalid'],
   ['host:70000', 'port_invalid'],
   ['short.onion:50001', 'onion_invalid'],
-  [`${'abandon '.repeat(11)}about`, 'secret_rejected'],
+  [TEST_VECTOR_PHRASE, 'secret_rejected'],
 ])('refuses %j with %s', (text, code) => {
   expect(() => parseConnectionString(text)).toThrow(expect.objectContaining({ code }));
 });

@@ -14,7 +14,13 @@ import { computeStaleTipHours } from '../../../../../src/core/domain/source/stal
 const ONION_HOST = `${'a'.repeat(56)}.onion`;
 const WIF_KEY = 'KwDiBf89QgGbjEhKnhXJuH7LrciVrZi3qYjgd9M7rFU73sVHnoWn';
 const PROXY = { host: '127.0.0.1', port: 9050 };
-const OWN = { mode: 'own', host: 'umbrel.local', port: 50001, useTls: false, proxy: null } as const;
+const OWN_SOURCE = {
+  mode: 'own',
+  host: 'umbrel.local',
+  port: 50001,
+  useTls: false,
+  proxy: null,
+} as const;
 
 const matchError = (code: string) => expect.objectContaining({ code });
 
@@ -65,11 +71,15 @@ describe('parseSourceConfig', () => {
     ['a secret as proxy host', { proxy: { host: WIF_KEY, port: 9050 } }, 'secret_rejected'],
     ['proxy port 0', { proxy: { ...PROXY, port: 0 } }, 'port_invalid'],
   ])('refuses %s', (_, overrides, code) => {
-    expect(() => parseSourceConfig({ ...OWN, ...overrides } as any)).toThrow(matchError(code));
+    expect(() => parseSourceConfig({ ...OWN_SOURCE, ...overrides } as any)).toThrow(
+      matchError(code),
+    );
   });
 
   it('accepts an own server whose name only ends like a public one', () => {
-    expect(parseSourceConfig({ ...OWN, host: 'mymempool.space' }).host).toBe('mymempool.space');
+    expect(parseSourceConfig({ ...OWN_SOURCE, host: 'mymempool.space' }).host).toBe(
+      'mymempool.space',
+    );
   });
 });
 
@@ -98,7 +108,7 @@ describe('listSourceFindings', () => {
     ['direct_public', true, ['direct_public_source high']],
     ['direct_public', false, ['direct_public_source high', 'plain_connection warn']],
   ] as const)('for mode %s and useTls %s returns %j', (mode, useTls, expectedFindings) => {
-    const findings = listSourceFindings({ ...OWN, mode, useTls });
+    const findings = listSourceFindings({ ...OWN_SOURCE, mode, useTls });
 
     expect(findings.map(({ kind, severity }) => `${kind} ${severity}`)).toEqual(expectedFindings);
   });
