@@ -71,9 +71,9 @@ export class SqlActivityQueries implements ActivityQueries {
       `SELECT json_group_array(json_array(b.height, b.time, t.net_sats) ORDER BY b.height)
         AS blocksJson
       FROM (
-        SELECT block_height, SUM(net_sats) AS net_sats FROM transactions
-        WHERE wallet_id = ? GROUP BY block_height) t
-      CROSS JOIN blocks b ON b.wallet_id = ? AND b.height = t.block_height`,
+        SELECT sort_height, SUM(net_sats) AS net_sats FROM transactions
+        WHERE wallet_id = ? GROUP BY sort_height) t
+      CROSS JOIN blocks b ON b.wallet_id = ? AND b.height = t.sort_height`,
       [walletId, walletId],
     );
     const blocks = JSON.parse(row?.blocksJson ?? '[]') as [number, number, number][];

@@ -1,10 +1,10 @@
 import type { TransactionListItem } from '../../application/ports/activityQueries';
 import type { AddressListItem } from '../../application/ports/addressQueries';
 import type { SearchQueries } from '../../application/ports/searchQueries';
+import type { SqlValue } from '../../application/ports/storage';
 import type { UtxoListItem } from '../../application/ports/utxoQueries';
 import type { Note } from '../../domain/notes/types';
 import type { SearchQuery } from '../../domain/search/searchQuery';
-import { formatOutpoint } from '../../domain/transaction/outpoint';
 import {
   IS_WATCHED_ADDRESS,
   SELECT_ADDRESS_ITEMS,
@@ -12,6 +12,7 @@ import {
   type AddressItemRow,
 } from './addressItemSql';
 import type { Database } from './Database';
+import { IN_LIST, toListParameter } from './sqlHelpers';
 import {
   toTransactionListItem,
   TRANSACTION_ITEM_COLUMNS,
@@ -25,36 +26,42 @@ import {
   type UtxoItemRow,
 } from './utxoItemSql';
 
-/** A condition that is evaluated only when `value`, its one parameter, is not null. */
+/** A statement that selects keys. It is left out when one of its `parameters` is null. */
 interface Criterion {
-  readonly condition: string;
-  readonly value: string | null;
+  readonly sql: string;
+  readonly parameters: readonly SqlValue[];
 }
 
-const IN_AMOUNTS = 'IN (SELECT value FROM json_each(?))';
+/** Every index starts with the wallet, so a search over all wallets still names them. */
+const IN_ANY_WALLET = 'wallet_id IN (SELECT id FROM wallets)';
 
 export class SqlSearchQueries implements SearchQueries {
   constructor(private readonly database: Database) {}
 
   async searchTransactions(query: SearchQuery, limit: number): Promise<TransactionListItem[]> {
-    const amountsJson = formatAmounts(query);
+    const amounts = formatAmounts(query);
+    const selectKeys = 'SELECT wallet_id, txid, sort_height FROM transactions';
     const rows = await this.selectMatches<TransactionItemRow>(
-      conditions => `SELECT ${TRANSACTION_ITEM_COLUMNS}
-        FROM (
-          SELECT * FROM transactions t
-          WHERE ${conditions} ORDER BY sort_height DESC, txid LIMIT ?) t
+      matches => `SELECT ${TRANSACTION_ITEM_COLUMNS}
+        FROM (${matches} ORDER BY sort_height DESC, txid LIMIT ?)
+        CROSS JOIN transactions t USING (wallet_id, txid)
         ${TRANSACTION_ITEM_JOINS}
         ORDER BY t.sort_height DESC, t.txid`,
       [
-        { condition: 'txid GLOB ?', value: formatTxidPattern(query) },
-        { condition: `abs(net_sats) ${IN_AMOUNTS}`, value: amountsJson },
-        { condition: `-net_sats - fee_sats ${IN_AMOUNTS}`, value: amountsJson },
         {
-          condition: `own_input_count > 0 AND EXISTS (
-            SELECT 1 FROM transaction_io io
-            WHERE io.wallet_id = t.wallet_id AND io.txid = t.txid AND io.side = 'out'
-              AND io.script = ?)`,
-          value: query.script,
+          sql: `${selectKeys} WHERE ${IN_ANY_WALLET} AND txid BETWEEN ? AND ?`,
+          parameters: formatTxidRange(query),
+        },
+        {
+          // The second amount is what the recipients got.
+          sql: `${selectKeys} WHERE abs(net_sats) IN ${IN_LIST} OR -net_sats - fee_sats IN ${IN_LIST}`,
+          parameters: [amounts, amounts],
+        },
+        {
+          sql: `${selectKeys} WHERE own_input_count > 0 AND (wallet_id, txid) IN (
+            SELECT wallet_id, txid FROM transaction_io
+            WHERE script = ? AND side = 'out' AND own_address IS NULL)`,
+          parameters: [query.script],
         },
       ],
       limit,
@@ -63,17 +70,21 @@ export class SqlSearchQueries implements SearchQueries {
   }
 
   async searchUtxos(query: SearchQuery, limit: number): Promise<UtxoListItem[]> {
+    const selectKeys = `SELECT wallet_id, txid, vout, value_sats FROM utxos WHERE ${IN_ANY_WALLET}`;
     const rows = await this.selectMatches<UtxoItemRow>(
-      conditions => `SELECT ${UTXO_ITEM_COLUMNS}
-        FROM (
-          SELECT * FROM utxos WHERE ${conditions} ORDER BY value_sats DESC, txid, vout LIMIT ?) u
+      matches => `SELECT ${UTXO_ITEM_COLUMNS}
+        FROM (${matches} ORDER BY value_sats DESC, txid, vout LIMIT ?)
+        CROSS JOIN utxos u USING (wallet_id, txid, vout)
         ${UTXO_ITEM_JOINS}
         ORDER BY u.value_sats DESC, u.txid, u.vout`,
       [
         query.outpoint
-          ? { condition: "txid || ':' || vout = ?", value: formatOutpoint(query.outpoint) }
-          : { condition: 'txid GLOB ?', value: formatTxidPattern(query) },
-        { condition: `value_sats ${IN_AMOUNTS}`, value: formatAmounts(query) },
+          ? {
+              sql: `${selectKeys} AND txid = ? AND vout = ?`,
+              parameters: [query.outpoint.txid, query.outpoint.vout],
+            }
+          : { sql: `${selectKeys} AND txid BETWEEN ? AND ?`, parameters: formatTxidRange(query) },
+        { sql: `${selectKeys} AND value_sats IN ${IN_LIST}`, parameters: [formatAmounts(query)] },
       ],
       limit,
     );
@@ -86,14 +97,16 @@ export class SqlSearchQueries implements SearchQueries {
     }
     const rows = await this.database.query<AddressItemRow>(
       `${SELECT_ADDRESS_ITEMS}
-      WHERE a.wallet_id IN (SELECT id FROM wallets) AND a.address IN (
-        SELECT a.address
+      JOIN (
+        SELECT a.wallet_id, a.chain, a.address_index
         FROM wallets w
         CROSS JOIN addresses a INDEXED BY addresses_by_address ON a.wallet_id = w.id
-        WHERE a.address LIKE '%' || ? || '%' AND ${IS_WATCHED_ADDRESS}
-        ORDER BY a.address_index, a.chain DESC, w.created_at LIMIT ?)
+        WHERE a.address LIKE ? AND ${IS_WATCHED_ADDRESS}
+        ORDER BY a.address_index, a.chain DESC, w.created_at LIMIT ?) found
+        ON found.wallet_id = a.wallet_id AND found.chain = a.chain
+          AND found.address_index = a.address_index
       ORDER BY a.address_index, a.chain DESC, w.created_at`,
-      [addressPart, limit],
+      [`%${addressPart}%`, limit],
     );
     return rows.map(toAddressListItem);
   }
@@ -106,25 +119,26 @@ export class SqlSearchQueries implements SearchQueries {
 
   /** Selects the rows that meet any criterion. The statement's last parameter is `limit`. */
   private async selectMatches<Row>(
-    buildStatement: (conditions: string) => string,
+    buildStatement: (matches: string) => string,
     criteria: readonly Criterion[],
     limit: number,
   ): Promise<Row[]> {
-    const activeCriteria = criteria.filter(criterion => criterion.value !== null);
+    const activeCriteria = criteria.filter(criterion => !criterion.parameters.includes(null));
     if (activeCriteria.length === 0) {
       return [];
     }
     return this.database.query<Row>(
-      buildStatement(activeCriteria.map(criterion => `(${criterion.condition})`).join(' OR ')),
-      [...activeCriteria.map(criterion => criterion.value), limit],
+      buildStatement(activeCriteria.map(criterion => criterion.sql).join(' UNION ')),
+      [...activeCriteria.flatMap(criterion => criterion.parameters), limit],
     );
   }
 }
 
-function formatTxidPattern({ txidPrefix }: SearchQuery): string | null {
-  return txidPrefix === null ? null : `${txidPrefix}*`;
+/** "g" sorts after every hexadecimal digit. */
+function formatTxidRange({ txidPrefix }: SearchQuery): (string | null)[] {
+  return [txidPrefix, txidPrefix && `${txidPrefix}g`];
 }
 
 function formatAmounts({ amountsSats }: SearchQuery): string | null {
-  return amountsSats.length === 0 ? null : JSON.stringify(amountsSats);
+  return amountsSats.length === 0 ? null : toListParameter(amountsSats);
 }

@@ -53,6 +53,17 @@ export async function rebuildDustFindings(executor: SqlExecutor, createdAt: numb
   }
 }
 
+/** After a payment is dropped, the next one must exceed the reviewed count and raise the finding. */
+export function lowerReuseReviews(executor: SqlExecutor, walletId: string): Promise<void> {
+  return executor.execute(
+    `UPDATE finding_reviews AS r SET occurrence_count = a.receive_count
+     FROM addresses AS a INDEXED BY addresses_by_address
+     WHERE r.wallet_id = ? AND r.kind = 'address_reuse'
+       AND a.wallet_id = r.wallet_id AND a.address = r.ref_id AND a.receive_count < r.occurrence_count`,
+    [walletId],
+  );
+}
+
 function upsertFindings(
   executor: SqlExecutor,
   walletId: string,

@@ -27,9 +27,6 @@ export const UTXO_ITEM_JOINS = `
   LEFT JOIN notes n
     ON n.wallet_id = u.wallet_id AND n.ref_type = 'utxo' AND n.ref_id = u.txid || ':' || u.vout`;
 
-/** Selects `UtxoItemRow`s. Append a WHERE clause on `u` (utxos) or `n` (notes). */
-export const SELECT_UTXO_ITEMS = `SELECT ${UTXO_ITEM_COLUMNS} FROM utxos u ${UTXO_ITEM_JOINS}`;
-
 export function toUtxoListItem(row: UtxoItemRow): UtxoListItem {
   const confirmationCount = countConfirmations(row.blockHeight, row.tipHeight);
   return {

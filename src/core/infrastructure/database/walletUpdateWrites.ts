@@ -9,7 +9,7 @@ import { formatOutpoint } from '../../domain/transaction/outpoint';
 import type { WalletTransaction } from '../../domain/transaction/types';
 import { isOwn } from '../../domain/transaction/walletTransaction';
 import type { SqlExecutor } from './Database';
-import { rebuildDustFindings, replaceFindings } from './findingWrites';
+import { lowerReuseReviews, rebuildDustFindings, replaceFindings } from './findingWrites';
 import { IN_LIST, splitIntoChunks, toListParameter, upsertRows } from './sqlHelpers';
 
 const ADDRESS_KEY = ['wallet_id', 'chain', 'address_index'];
@@ -47,6 +47,7 @@ export async function writeWalletUpdate(
   if (update.addresses.length > 0) {
     await deleteUnreferencedBlocks(executor, walletId);
     await rebuildDustFindings(executor, syncedAt);
+    await lowerReuseReviews(executor, walletId);
     await updateTotals(executor, walletId);
   }
   await executor.execute('DELETE FROM checkpoint_transactions WHERE wallet_id = ?', [walletId]);
@@ -184,10 +185,9 @@ async function writeAddressStates(
 
 function deleteUnreferencedBlocks(executor: SqlExecutor, walletId: string): Promise<void> {
   return executor.execute(
-    `DELETE FROM blocks WHERE wallet_id = ? AND NOT EXISTS (
-       SELECT 1 FROM transactions WHERE wallet_id = blocks.wallet_id AND sort_height = blocks.height
-     )`,
-    [walletId],
+    `DELETE FROM blocks
+     WHERE wallet_id = ? AND height NOT IN (SELECT sort_height FROM transactions WHERE wallet_id = ?)`,
+    [walletId, walletId],
   );
 }
 

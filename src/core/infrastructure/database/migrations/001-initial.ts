@@ -47,6 +47,8 @@ export const INITIAL_SCHEMA: readonly string[] = [
     PRIMARY KEY (wallet_id, chain, address_index)
   ) WITHOUT ROWID`,
   'CREATE UNIQUE INDEX addresses_by_address ON addresses (wallet_id, address)',
+  `CREATE INDEX reused_addresses_by_address
+    ON addresses (wallet_id, address, receive_count) WHERE receive_count > 1`,
 
   `CREATE TABLE blocks (
     wallet_id TEXT NOT NULL REFERENCES wallets ON DELETE CASCADE,
@@ -74,7 +76,7 @@ export const INITIAL_SCHEMA: readonly string[] = [
     PRIMARY KEY (wallet_id, txid)
   ) WITHOUT ROWID`,
   `CREATE INDEX transactions_by_height
-    ON transactions (wallet_id, sort_height, first_seen_at, txid, net_sats)`,
+    ON transactions (wallet_id, sort_height, first_seen_at, txid, net_sats, fee_sats)`,
 
   // For an input, script and value_sats are those of the previous output, or null while unknown.
   // own_address is null for an input or output that is not the wallet's.
@@ -95,6 +97,8 @@ export const INITIAL_SCHEMA: readonly string[] = [
     ON transaction_io (wallet_id, own_address) WHERE own_address IS NOT NULL`,
   `CREATE INDEX transaction_io_by_outpoint
     ON transaction_io (wallet_id, previous_txid, previous_vout) WHERE previous_txid IS NOT NULL`,
+  `CREATE INDEX transaction_io_by_payee
+    ON transaction_io (script) WHERE side = 'out' AND own_address IS NULL`,
 
   `CREATE TABLE utxos (
     wallet_id TEXT NOT NULL,
