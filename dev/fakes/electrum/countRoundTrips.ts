@@ -1,11 +1,21 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import type { FakeElectrumServer } from '../FakeElectrumServer';
 
 /** Client and server share one event loop, so this many turns without a request mean it waits. */
 const IDLE_TURN_COUNT = 15;
 
+/** Resolves when the client has nothing more to send, whatever the machine's speed. */
+export async function waitUntilIdle(server: FakeElectrumServer): Promise<void> {
+  for (let idleTurnCount = 0; idleTurnCount < IDLE_TURN_COUNT;) {
+    const requestCount = server.requests.length;
+    await delay(1);
+    idleTurnCount = server.requests.length === requestCount ? idleTurnCount + 1 : 0;
+  }
+}
+
 /**
- * Holds every response until the client has nothing more to send, then releases them together.
- * Returns how many such rounds `operation` needs, which does not depend on the machine's speed.
+ * Holds every response until the client is idle, then releases them together. Returns how many such
+ * rounds `operation` needs.
  */
 export async function countRoundTrips(
   server: FakeElectrumServer,
@@ -19,12 +29,9 @@ export async function countRoundTrips(
   let isDone = false;
   const result = operation().finally(() => (isDone = true));
   let roundTripCount = 0;
-  let idleTurnCount = 0;
   while (!isDone) {
-    const heldCount = releases.length;
-    await new Promise(resolve => setTimeout(resolve, 1));
-    idleTurnCount = releases.length === heldCount ? idleTurnCount + 1 : 0;
-    if (heldCount > 0 && idleTurnCount >= IDLE_TURN_COUNT) {
+    await waitUntilIdle(server);
+    if (releases.length > 0) {
       roundTripCount += 1;
       releases.splice(0).forEach(release => release());
     }

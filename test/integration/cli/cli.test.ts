@@ -3,6 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { FakeChain } from '../../../dev/fakes/FakeChain';
 import { BIP84_RECEIVE_ADDRESSES, BIP84_XPUB, BIP84_ZPUB } from '../../../dev/fakes/sampleKeys';
+import { TEST_VECTOR_PHRASE } from '../../../dev/fakes/secretVectors';
 import { createTemporaryDirectory, startServer } from '../../support/syncHarness';
 
 const CLI_FILE = join(__dirname, '../../../dev/cli/main.ts');
@@ -48,7 +49,7 @@ describe('parse', () => {
   });
 
   it('exits 1 with secret_rejected for a recovery phrase', async () => {
-    expect(await runCli(['parse'], `${'abandon '.repeat(11)}about`)).toEqual({
+    expect(await runCli(['parse'], TEST_VECTOR_PHRASE)).toEqual({
       exitCode: 1,
       output: {
         error: {

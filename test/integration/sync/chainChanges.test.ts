@@ -2,6 +2,7 @@ import { FakeChain } from '../../../dev/fakes/FakeChain';
 import { SampleWallet } from '../../../dev/fakes/SampleWallet';
 import {
   expectStateToMatchChain,
+  GET_HEADER,
   GET_TIP,
   GET_TRANSACTION,
   setUpWallet,
@@ -123,6 +124,30 @@ describe('reorgs', () => {
     expectStateToMatchChain(await syncOnce(), chain, wallet);
   });
 
+  it('stores the new header of a block that is mined and replaced during one sync', async () => {
+    const { chain, wallet, server, payReceiveIndex, syncOnce } = await setUpWallet({
+      profile: 'romanz',
+    });
+    payReceiveIndex(0, 50_000);
+    const height = chain.tip.height + 1;
+    let isMined = false;
+    let isReplaced = false;
+    server.interceptRequest = ({ method, params }) => {
+      if (method === SUBSCRIBE && !isMined) {
+        isMined = true;
+        chain.mineBlock();
+      } else if (method === GET_HEADER && params[0] === height && !isReplaced) {
+        isReplaced = true;
+        const { headerHex } = chain.tip;
+        chain.reorganize();
+        return { action: 'alter', alterResult: () => headerHex };
+      }
+    };
+    await syncOnce();
+
+    expectStateToMatchChain(await syncOnce(), chain, wallet);
+  });
+
   it('keeps a note while its transaction is out of the chain', async () => {
     const { chain, harness, walletId, payReceiveIndex, syncOnce } = await setUpWallet();
     const txid = payReceiveIndex(0, 50_000);
@@ -178,6 +203,21 @@ describe('the server’s chain', () => {
 
     expectStateToMatchChain(await harness.readState(walletId), chain, wallet);
   });
+});
+
+it('raises a reviewed reuse finding again when a dropped payment is followed by a new one', async () => {
+  const { chain, harness, walletId, payReceiveIndex, syncOnce } = await setUpWallet();
+  const { privacyReview } = harness.services;
+  const txids = [5_000, 6_000, 7_000].map(valueSats => payReceiveIndex(0, valueSats));
+  await syncOnce();
+  await privacyReview.setReviewed({ walletId, kind: 'address_reuse', refId: null }, true);
+  chain.dropTransaction(txids[2]);
+  await syncOnce();
+
+  payReceiveIndex(0, 8_000);
+  await syncOnce();
+
+  expect((await privacyReview.getOverview()).openCounts.warn).toBe(1);
 });
 
 describe('amounts', () => {

@@ -98,15 +98,18 @@ it('stores a new tip without a refresh', async () => {
 });
 
 it.each([
-  [OWN_SOURCE, 1],
-  [TOR_SOURCE, 3],
-])('opens the connections of source $mode for three wallets', async (source, expectedCount) => {
-  const { connector, resumeSync } = await setUpServices({ source, walletCount: 3 });
+  { source: OWN_SOURCE, expectedCount: 1 },
+  { source: TOR_SOURCE, expectedCount: 3 },
+])(
+  'opens $expectedCount connections for three wallets in mode $source.mode',
+  async ({ source, expectedCount }) => {
+    const { connector, resumeSync } = await setUpServices({ source, walletCount: 3 });
 
-  await resumeSync();
+    await resumeSync();
 
-  expect(connector.openConnectionCount).toBe(expectedCount);
-});
+    expect(connector.openConnectionCount).toBe(expectedCount);
+  },
+);
 
 it('reconnects after a lost connection and catches up', async () => {
   const { chain, connector, address, resumeSync, readWallet } = await setUpServices();
@@ -119,7 +122,7 @@ it('reconnects after a lost connection and catches up', async () => {
   expect((await readWallet()).pendingSats).toBe(50_000);
 });
 
-it('stops retrying an unreachable server after six attempts', async () => {
+it('retries an unreachable server six times', async () => {
   const { connector, resumeSync } = await setUpServices();
   connector.connectionError = new AppError('server_unreachable', 'refused');
 

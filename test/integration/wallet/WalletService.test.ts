@@ -1,9 +1,9 @@
 import { SampleWallet } from '../../../dev/fakes/SampleWallet';
+import { TEST_VECTOR_PHRASE } from '../../../dev/fakes/secretVectors';
 import { deriveAddressAtIndex } from '../../../src/core/domain/descriptor/deriveAddress';
 import { parseWalletExport } from '../../../src/core/domain/import/parseWalletExport';
 import { setUpWallet } from '../../support/syncHarness';
 
-const PHRASE = `${'abandon '.repeat(11)}about`;
 const [OTHER_CANDIDATE] = parseWalletExport(new SampleWallet('other').descriptor).candidates;
 
 describe('addWallet', () => {
@@ -18,7 +18,7 @@ describe('addWallet', () => {
   it.each([
     [{ label: '   ' }, 'label_invalid'],
     [{ label: 'x'.repeat(41) }, 'label_invalid'],
-    [{ label: PHRASE }, 'secret_rejected'],
+    [{ label: TEST_VECTOR_PHRASE }, 'secret_rejected'],
     [{ gapLimit: 19 }, 'gap_limit_invalid'],
     [{ gapLimit: 201 }, 'gap_limit_invalid'],
     [{ gapLimit: 20.5 }, 'gap_limit_invalid'],

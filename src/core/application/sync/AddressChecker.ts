@@ -60,7 +60,7 @@ export class AddressChecker {
   ): Promise<ChangedAddress> {
     const [changedAddress, listedUtxos] = await Promise.all([
       this.fetchVerifiedHistory(address, statusResult),
-      this.fetchCrossCheck(address),
+      this.fetchCrossCheck(address, statusResult),
     ]);
     if (listedUtxos !== null) {
       await this.context.scheduler.run(() => assertUtxosAgree(changedAddress.utxos, listedUtxos));
@@ -104,13 +104,27 @@ export class AddressChecker {
     };
   }
 
-  /** Returns null once the limit on cross-checked addresses is reached. */
-  private async fetchCrossCheck({ scriptHash }: DerivedAddress): Promise<UnspentOutput[] | null> {
+  /** Returns null for an address that is not cross-checked. */
+  private async fetchCrossCheck(
+    { scriptHash }: DerivedAddress,
+    { status }: StatusResult,
+  ): Promise<UnspentOutput[] | null> {
     const { source, signal, crossCheckedScriptHashes } = this.context;
     if (crossCheckedScriptHashes.size < MAX_CROSS_CHECK_COUNT) {
       crossCheckedScriptHashes.add(scriptHash);
     }
-    return crossCheckedScriptHashes.has(scriptHash) ? source.listUnspent(scriptHash, signal) : null;
+    if (!crossCheckedScriptHashes.has(scriptHash)) {
+      return null;
+    }
+    try {
+      return await source.listUnspent(scriptHash, signal);
+    } catch (error) {
+      // Servers limit UTXOs apart from history, so the history can still be complete.
+      if (status !== null && hasErrorCode(error, 'history_too_large')) {
+        return null;
+      }
+      throw error;
+    }
   }
 
   private async computeStatus(history: readonly HistoryEntry[]): Promise<string | null> {

@@ -47,13 +47,19 @@ export class BlockTracker {
       return tip;
     }
     const newTip = await this.context.source.getTip(this.context.signal);
-    this.headerRequests.delete(tip.height);
+    this.headerRequests.clear();
     if (newTip.height < this.highestRequiredHeight || !(await this.isOnChain(tip, newTip))) {
       throw new AppError(
         'history_inconsistent',
         `history height ${this.highestRequiredHeight} is not on the chain of tipHeight ${newTip.height}`,
       );
     }
+    // The blocks above the initial tip may have been replaced since their headers were read.
+    const storedBlocks = await this.context.repository.loadBlocks(this.context.wallet.id);
+    const newerBlocks = [...storedBlocks, ...this.changedBlocks.values()].filter(
+      block => block.height > tip.height && block.height <= newTip.height,
+    );
+    await Promise.all(newerBlocks.map(block => this.replaceIfReorganised(block)));
     return newTip;
   }
 

@@ -14,6 +14,8 @@ import { TaskGroup } from './TaskGroup';
  */
 const MAX_UNVERIFIED_WINDOW_COUNT = 4;
 
+type AddressDeriver = (index: number) => DerivedAddress;
+
 export interface ChainScanResult {
   readonly watchedCount: number;
   /** Every address that was sent to the server, in index order. */
@@ -29,12 +31,13 @@ export class ChainScanner {
   private windowEnd = 0;
   private unverifiedCount = 0;
   private lastUsedIndex = -1;
+  private deriver: AddressDeriver | null = null;
 
   constructor(
     private readonly context: SyncContext,
     private readonly checker: AddressChecker,
     private readonly storedAddresses: readonly StoredAddress[],
-    private readonly deriveAddress: (index: number) => DerivedAddress,
+    private readonly createDeriver: () => AddressDeriver,
   ) {}
 
   async scanChain(): Promise<ChainScanResult> {
@@ -49,7 +52,9 @@ export class ChainScanner {
     while (scannedAddresses.length < this.windowEnd || !this.checks.isFinished) {
       const index = scannedAddresses.length;
       if (this.canCheckAddress(index)) {
-        scannedAddresses.push(await scheduler.run(() => this.startCheck(index)));
+        const address = this.storedAddresses[index] ?? (await this.deriveAddress(index));
+        await scheduler.run(() => this.checks.add(this.checkAddress(address)));
+        scannedAddresses.push(address);
       } else {
         await this.checks.waitForProgress();
       }
@@ -69,22 +74,19 @@ export class ChainScanner {
     );
   }
 
-  private startCheck(index: number): DerivedAddress {
-    assertNotAborted(this.context.signal);
-    const storedAddress = this.storedAddresses[index];
-    const address = storedAddress ?? this.deriveAddress(index);
-    if (storedAddress === undefined) {
-      this.context.checkpoint.addDerivedAddress(address);
-    }
-    this.checks.add(this.checkAddress(address, storedAddress));
+  private async deriveAddress(index: number): Promise<DerivedAddress> {
+    const { scheduler, checkpoint } = this.context;
+    // Creating the deriver costs curve arithmetic, which a refresh without new addresses skips.
+    const deriver = (this.deriver ??= await scheduler.run(this.createDeriver));
+    const address = await scheduler.run(() => deriver(index));
+    checkpoint.addDerivedAddress(address);
     return address;
   }
 
-  private async checkAddress(
-    address: DerivedAddress,
-    storedAddress: StoredAddress | undefined,
-  ): Promise<void> {
-    const { wallet, progress, checkpoint } = this.context;
+  private async checkAddress(address: DerivedAddress): Promise<void> {
+    const { wallet, progress, checkpoint, signal } = this.context;
+    assertNotAborted(signal);
+    const storedAddress = this.storedAddresses[address.index];
     const statusResult = await this.checker.fetchStatus(address);
     const isUsed = statusResult.status !== null;
     progress.increment('checkedAddressCount');

@@ -3,10 +3,12 @@ import type { Clock } from '../ports/deviceServices';
 const RETRY_DELAYS_MS = [2_000, 5_000, 10_000, 20_000, 40_000, 60_000];
 /** A failure this long after the previous one starts the delays from the beginning. */
 const RETRY_RESET_MS = 300_000;
+/** The running sync, the requested one and a follow-up. A server can notify without end. */
+const MAX_AWAITED_SYNC_COUNT = 3;
 
 /** Runs one wallet's syncs one at a time. Requests during a sync add up to one further sync. */
 export class SyncLoop {
-  private loop: Promise<void> | null = null;
+  private isRunning = false;
   private currentSync: Promise<void> = Promise.resolve();
   private abortController = new AbortController();
   private isRequested = false;
@@ -21,10 +23,14 @@ export class SyncLoop {
   ) {}
 
   /** Resolves after a sync that started no earlier than this call. */
-  requestSync(): Promise<void> {
+  async requestSync(): Promise<void> {
     this.isRequested = true;
-    this.loop ??= this.runWhileRequested();
-    return this.loop;
+    if (!this.isRunning) {
+      void this.runWhileRequested();
+    }
+    for (let count = 0; this.isRunning && count < MAX_AWAITED_SYNC_COUNT; count += 1) {
+      await this.currentSync;
+    }
   }
 
   /** Schedules a sync with backoff. After the last delay it waits for `resetRetries`. */
@@ -63,6 +69,7 @@ export class SyncLoop {
   }
 
   private async runWhileRequested(): Promise<void> {
+    this.isRunning = true;
     while (this.isRequested) {
       this.isRequested = false;
       this.cancelRetry();
@@ -70,6 +77,6 @@ export class SyncLoop {
       this.currentSync = this.runSync(this.abortController.signal);
       await this.currentSync;
     }
-    this.loop = null;
+    this.isRunning = false;
   }
 }

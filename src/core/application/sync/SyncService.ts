@@ -21,7 +21,8 @@ const TRANSIENT_ERROR_CODES: readonly ErrorCode[] = [
 /** Decides when wallets sync, and keeps them live while connections are allowed. */
 export class SyncService {
   private readonly loops = new Map<string, SyncLoop>();
-  private readonly pausedWalletIds = new Set<string>();
+  /** One entry per running `changeWallet`, so an id can repeat. */
+  private readonly pausedWalletIds: string[] = [];
   private readonly lowerTipWalletIds = new Set<string>();
   private areConnectionsAllowed = false;
   private sourceChangeCount = 0;
@@ -85,12 +86,12 @@ export class SyncService {
 
   /** Runs `changeWallet` while the wallet cannot sync, then starts a sync if it still exists. */
   async changeWallet(walletId: string, changeWallet: () => Promise<void>): Promise<void> {
-    this.pausedWalletIds.add(walletId);
+    this.pausedWalletIds.push(walletId);
     try {
       await this.loops.get(walletId)?.stop();
       await changeWallet();
     } finally {
-      this.pausedWalletIds.delete(walletId);
+      this.pausedWalletIds.splice(this.pausedWalletIds.indexOf(walletId), 1);
       void this.syncWallet(walletId);
     }
   }
@@ -124,7 +125,7 @@ export class SyncService {
 
   /** Returns null while the wallet may not sync. */
   private getActiveLoop(walletId: string): SyncLoop | null {
-    if (!this.isActive || this.pausedWalletIds.has(walletId)) {
+    if (!this.isActive || this.pausedWalletIds.includes(walletId)) {
       return null;
     }
     const loop = this.loops.get(walletId) ?? this.createLoop(walletId);

@@ -1,6 +1,6 @@
 import { createAddressDeriver, listChains } from '../../domain/descriptor/deriveAddress';
 import { parseDescriptor } from '../../domain/descriptor/parseDescriptor';
-import type { AddressChain, DerivedAddress, Descriptor } from '../../domain/descriptor/types';
+import type { AddressChain, Descriptor } from '../../domain/descriptor/types';
 import type { WalletUpdate } from '../ports/syncRepository';
 import { AddressChecker } from './AddressChecker';
 import { BlockTracker } from './BlockTracker';
@@ -15,8 +15,8 @@ export type FetchedUpdate = Omit<WalletUpdate, 'syncedAt' | 'derivedAddresses'>;
 
 /** Returns the verified difference between the stored wallet and the server. Commits nothing. */
 export async function fetchWalletUpdate(context: SyncContext): Promise<FetchedUpdate> {
-  const { wallet, source, signal } = context;
-  const descriptor = parseDescriptor(wallet.descriptorText);
+  const { wallet, source, signal, scheduler } = context;
+  const descriptor = await scheduler.run(() => parseDescriptor(wallet.descriptorText));
   const loader = new TransactionLoader(context);
   const blockTracker = new BlockTracker(context, source.getTip(signal));
   const checker = new AddressChecker(context, loader, blockTracker);
@@ -51,11 +51,7 @@ async function scanChain(
     return EMPTY_SCAN;
   }
   const storedAddresses = await context.repository.loadAddresses(context.wallet.id, chain);
-  // Creating the deriver costs curve arithmetic, which a refresh without new addresses skips.
-  let deriver: ((index: number) => DerivedAddress) | undefined;
-  const deriveAddress = (index: number): DerivedAddress => {
-    deriver ??= createAddressDeriver(descriptor, chain);
-    return deriver(index);
-  };
-  return new ChainScanner(context, checker, storedAddresses, deriveAddress).scanChain();
+  return new ChainScanner(context, checker, storedAddresses, () =>
+    createAddressDeriver(descriptor, chain),
+  ).scanChain();
 }

@@ -1,4 +1,5 @@
-import { createView, hexToBytes } from '@noble/hashes/utils.js';
+import { fromHex } from '@exodus/bytes/hex.js';
+import { createView } from '@noble/hashes/utils.js';
 import type { Network } from '../descriptor/types';
 import { AppError } from '../errors/AppError';
 import { computeIdentifier, toDisplayHex } from './hashes';
@@ -42,7 +43,7 @@ const BLOCKCHAINS_BY_GENESIS_HASH: Readonly<Record<string, Blockchain>> = {
 
 /** `headerHex` must hold exactly 80 bytes. The height is not part of a header. */
 export function decodeBlockHeader(headerHex: string, height: number): BlockHeader {
-  const bytes = hexToBytes(headerHex);
+  const bytes = fromHex(headerHex);
   return {
     height,
     hash: computeIdentifier(bytes),

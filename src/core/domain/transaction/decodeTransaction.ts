@@ -1,4 +1,4 @@
-import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
+import { fromHex, toHex } from '@exodus/bytes/hex.js';
 import { RawOldTx, RawTx } from '@scure/btc-signer/script.js';
 import { AppError } from '../errors/AppError';
 import { computeIdentifier } from './hashes';
@@ -22,7 +22,7 @@ export function decodeVerifiedTransaction(txid: string, rawHex: string): Transac
 
 function tryDecodeTransaction(rawHex: string): Transaction | null {
   try {
-    return decodeTransaction(hexToBytes(rawHex));
+    return decodeTransaction(fromHex(rawHex));
   } catch {
     return null;
   }
@@ -34,7 +34,7 @@ function decodeTransaction(bytes: Uint8Array): Transaction {
   const strippedBytes = decoded.segwitFlag ? RawOldTx.encode(decoded) : bytes;
   const weight = strippedBytes.length * (WITNESS_SCALE_FACTOR - 1) + bytes.length;
   const inputs: TransactionInput[] = decoded.inputs.map(input => ({
-    outpoint: { txid: bytesToHex(input.txid), vout: input.index },
+    outpoint: { txid: toHex(input.txid), vout: input.index },
     previousOutput: null,
   }));
   const isCoinbase = inputs.length === 1 && inputs[0]?.outpoint.txid === COINBASE_PREVIOUS_TXID;
@@ -44,7 +44,7 @@ function decodeTransaction(bytes: Uint8Array): Transaction {
     isCoinbase,
     inputs: isCoinbase ? [] : inputs,
     outputs: decoded.outputs.map(output => ({
-      script: bytesToHex(output.script),
+      script: toHex(output.script),
       valueSats: Number(output.amount),
     })),
   };

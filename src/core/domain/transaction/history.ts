@@ -1,5 +1,6 @@
+import { toHex } from '@exodus/bytes/hex.js';
 import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import type { HistoryEntry } from './types';
 
 /** Returns null for the mempool, which servers report as height 0 or -1. */
@@ -19,6 +20,6 @@ export class StatusHasher {
 
   /** Returns null for an empty history. */
   computeStatus(): string | null {
-    return this.isEmpty ? null : bytesToHex(this.hash.digest());
+    return this.isEmpty ? null : toHex(this.hash.digest());
   }
 }
