@@ -109,13 +109,20 @@ describe('the form', () => {
     expect(screen.getByText('No change addresses')).toBeOnTheScreen();
   });
 
-  it('goes back from the preview to the filled form, then asks before discarding it', async () => {
-    const app = await openAddWallet();
+  it('goes back from the preview to the filled form', async () => {
+    await openAddWallet();
     await submitKeyText('Savings', BIP84_ZPUB);
     await screen.findByText(PREVIEW_HEADING);
 
     await pressControls('Back');
+
     expect(getFieldText(KEY_FIELD_LABEL)).toBe(BIP84_ZPUB);
+  });
+
+  it('asks before discarding a filled form', async () => {
+    const app = await openAddWallet();
+    await typeText('Label', 'Savings');
+
     await pressControls('Back', 'Discard');
 
     await waitForRoute(app, 'Home');

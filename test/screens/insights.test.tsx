@@ -2,10 +2,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeChain } from '../../dev/fakes/FakeChain';
 import { BIP84_RECEIVE_ADDRESSES } from '../../dev/fakes/sampleKeys';
 import { SampleWallet } from '../../dev/fakes/SampleWallet';
+import { TEST_VECTOR_PHRASE } from '../../dev/fakes/secretVectors';
 import { OWN_SOURCE, renderApp } from '../support/renderApp';
+import { pressControls, SECRET_MESSAGE } from '../support/userActions';
 
-const PHRASE = `${'abandon '.repeat(11)}about`;
-const SECRET_MESSAGE = /^This looks like a secret key or recovery phrase/;
 const LOOKUP_OPTIONS = { timeout: 20_000 };
 const wallet = new SampleWallet('Savings');
 
@@ -20,13 +20,8 @@ async function renderWithPayments(payments, options = {}) {
   return { app, txids, walletId: app.wallets[0].id };
 }
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
-}
-
 async function scanText(app, text) {
-  await pressButton('Scan QR');
+  await pressControls('Scan QR');
   await waitFor(() => expect(app.device.qrScanner.isScanning).toBe(true));
   await act(async () => app.device.qrScanner.emitFrame(text));
 }
@@ -41,7 +36,7 @@ describe('Privacy review', () => {
     const { app } = await renderWithPayments(REUSE_PAYMENTS);
     app.navigate('PrivacyReview');
 
-    await pressButton(/^Warning: Address used 2 times/);
+    await pressControls(/^Warning: Address used twice/);
 
     expect(app.routeName).toBe('AddressDetail');
   });
@@ -50,31 +45,49 @@ describe('Privacy review', () => {
     const { app } = await renderWithPayments(REUSE_PAYMENTS);
     app.navigate('PrivacyReview');
 
-    await pressButton('Mark reviewed: Address used 2 times');
+    await pressControls(/^Mark reviewed: Address used twice/);
     await app.syncAll();
     await screen.findByText('1 reviewed finding');
-    expect(screen.queryByText('Address used 2 times')).toBeNull();
+    expect(screen.queryByText('Address used twice')).toBeNull();
 
     await act(async () => app.chain.payAddress(wallet.getAddress('receive', 0), 7_000));
     await app.syncAll();
-    expect(await screen.findByText('Address used 3 times')).toBeTruthy();
+    expect(await screen.findByText('Address used 3 times')).toBeOnTheScreen();
   });
 
   it('reviews a whole folded group', async () => {
     const { app } = await renderWithPayments([0, 1, 2, 3].map(index => [index, 546]));
     app.navigate('PrivacyReview');
 
-    await pressButton(/4 tiny coins from others/);
-    await pressButton('Mark all reviewed');
+    await pressControls(/4 tiny coins from others/);
+    await pressControls('Mark all reviewed');
 
-    expect(await screen.findByText('4 reviewed findings')).toBeTruthy();
+    expect(await screen.findByText('4 reviewed findings')).toBeOnTheScreen();
+  });
+
+  it('opens from Home without a wallet and shows the source finding', async () => {
+    await renderApp({ source: { ...OWN_SOURCE, mode: 'direct_public' } });
+
+    await pressControls('Privacy review');
+
+    expect(await screen.findByText('Direct public server')).toBeOnTheScreen();
+  });
+
+  it('loads again after a failed read', async () => {
+    const { app } = await renderWithPayments(REUSE_PAYMENTS);
+    jest.spyOn(app.services.privacyReview, 'getOverview').mockRejectedValueOnce(new Error('I/O'));
+    app.navigate('PrivacyReview');
+
+    await pressControls('Try again');
+
+    expect(await screen.findByText('Address used twice')).toBeOnTheScreen();
   });
 
   it('words dust on a fresh address cautiously', async () => {
     const { app } = await renderWithPayments([[0, 800]]);
     app.navigate('PrivacyReview');
 
-    expect(await screen.findByText(/may be a test payment/)).toBeTruthy();
+    expect(await screen.findByText(/may be a test payment/)).toBeOnTheScreen();
   });
 
   it('says that Tor encrypts a plain onion connection, and offers no review', async () => {
@@ -83,7 +96,7 @@ describe('Privacy review', () => {
     const app = await renderApp({ source });
     app.navigate('PrivacyReview');
 
-    expect(await screen.findByText(/Tor encrypts the connection/)).toBeTruthy();
+    expect(await screen.findByText(/Tor encrypts the connection/)).toBeOnTheScreen();
     expect(screen.queryByText('Mark reviewed')).toBeNull();
   });
 
@@ -91,7 +104,7 @@ describe('Privacy review', () => {
     const app = await renderApp({ wallets: [wallet], source: null });
     app.navigate('PrivacyReview');
 
-    expect(await screen.findByText('Not checked yet')).toBeTruthy();
+    expect(await screen.findByText('Not checked yet')).toBeOnTheScreen();
     expect(screen.queryByText('Nothing found')).toBeNull();
   });
 });
@@ -105,14 +118,14 @@ describe('Check links', () => {
     const { app, walletId, txids } = await renderWithPayments(payments, options);
     app.navigate('LinkCheck', { walletId, outpoint: `${txids[0]}:0` });
     fireEvent.press(await screen.findByRole('checkbox', { checked: false }));
-    await pressButton('Check 2 UTXOs');
+    await pressControls('Check 2 UTXOs');
     await screen.findByText('Would join 2 separate groups');
   }
 
   it('warns that a selected UTXO is dust', async () => {
     await checkTwoUtxos({});
 
-    expect(screen.getByText('1 selected UTXO is dust')).toBeTruthy();
+    expect(screen.getByText('1 selected UTXO is dust')).toBeOnTheScreen();
   });
 
   it('shows no amount while balances are hidden', async () => {
@@ -128,7 +141,7 @@ describe('Is this my address?', () => {
     const { app } = await renderWithPayments([[0, 10_000]]);
     app.navigate('AddressLookup');
     app.device.clipboard.text = text;
-    await pressButton('Paste');
+    await pressControls('Paste');
     return app;
   }
 
@@ -136,11 +149,11 @@ describe('Is this my address?', () => {
     const app = await pasteAddress(`bitcoin:${wallet.getAddress('receive', 30)}`.toUpperCase());
     await screen.findByText('It is past the gap limit', {}, LOOKUP_OPTIONS);
 
-    await pressButton('Raise the gap limit to 30');
+    await pressControls('Raise the gap limit to 30');
     await app.syncAll();
 
     await waitFor(() => expect(screen.queryByText('It is past the gap limit')).toBeNull());
-    expect(screen.getByText('#30')).toBeTruthy();
+    expect(screen.getByText('#30')).toBeOnTheScreen();
   });
 
   it('says how far it looked for a foreign address', async () => {
@@ -148,7 +161,7 @@ describe('Is this my address?', () => {
 
     expect(
       await screen.findByText('Receive #0–200 · Change #0–199', {}, LOOKUP_OPTIONS),
-    ).toBeTruthy();
+    ).toBeOnTheScreen();
   });
 
   it('warns that a scanned address was paid before', async () => {
@@ -157,7 +170,7 @@ describe('Is this my address?', () => {
 
     await scanText(app, wallet.getAddress('receive', 0).toUpperCase());
 
-    expect(await screen.findByText('It has been paid before')).toBeTruthy();
+    expect(await screen.findByText('It has been paid before')).toBeOnTheScreen();
   });
 
   it('keeps a mistyped address in the field', async () => {
@@ -165,7 +178,7 @@ describe('Is this my address?', () => {
     await pasteAddress(text);
 
     await screen.findByText(/not a valid Bitcoin address/);
-    expect(screen.getByDisplayValue(text)).toBeTruthy();
+    expect(screen.getByDisplayValue(text)).toBeOnTheScreen();
   });
 });
 
@@ -176,7 +189,7 @@ describe('Search', () => {
 
     fireEvent.changeText(screen.getByLabelText('Search all wallets'), '654,321 sats');
     await screen.findByText('Transactions');
-    await pressButton(/^Received/);
+    await pressControls(/^Received/);
 
     expect(app.routeName).toBe('TransactionDetail');
   });
@@ -185,7 +198,7 @@ describe('Search', () => {
     const app = await renderApp();
     app.navigate('Search');
 
-    fireEvent.changeText(screen.getByLabelText('Search all wallets'), PHRASE);
+    fireEvent.changeText(screen.getByLabelText('Search all wallets'), TEST_VECTOR_PHRASE);
 
     await screen.findByText(SECRET_MESSAGE);
     expect(screen.getByLabelText('Search all wallets').props.value).toBe('');
@@ -196,48 +209,68 @@ describe('Notes', () => {
   async function typeNote(text) {
     const { app, walletId, txids } = await renderWithPayments([[0, 10_000]]);
     app.navigate('UtxoDetail', { walletId, txid: txids[0], vout: 0 });
-    await pressButton('Add a note');
+    await pressControls('Add a note');
     fireEvent.changeText(await screen.findByLabelText('Note'), text);
   }
 
   it('shows a saved note', async () => {
     await typeNote(' From Zoë ');
 
-    await pressButton('Save note');
+    await pressControls('Save note');
 
-    expect(await screen.findByLabelText('Edit note: From Zoë')).toBeTruthy();
+    expect(await screen.findByLabelText('Edit note: From Zoë')).toBeOnTheScreen();
   });
 
   it('keeps text that is too long and disables saving', async () => {
     await typeNote('x'.repeat(203));
 
-    expect(screen.getByText('Too long by 3 characters.')).toBeTruthy();
+    expect(screen.getByText('Too long by 3 characters.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save note' })).toBeDisabled();
   });
 
   it('asks before discarding typed text', async () => {
     await typeNote('Rent');
 
-    await pressButton('Cancel');
+    await pressControls('Cancel');
 
-    expect(screen.getByText('Discard what you typed?')).toBeTruthy();
+    expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
   });
 });
 
 describe('Labels', () => {
-  it('reports a malformed line, imports the others and copies them after a confirmation', async () => {
+  /** Pastes one valid label followed by a malformed line. */
+  async function pasteLabels() {
     const { app, walletId, txids } = await renderWithPayments([[0, 10_000]]);
     const line = JSON.stringify({ type: 'tx', ref: txids[0], label: 'Salary' });
     app.navigate('LabelTransfer', { walletId });
     app.device.clipboard.text = `${line}\r\n{"type":`;
+    await pressControls('Paste');
+    return { app, line };
+  }
 
-    await pressButton('Paste');
-    await screen.findByText('Line 2 could not be read');
-    await pressButton('Import 1 note');
+  it('reports a malformed line by its number', async () => {
+    await pasteLabels();
+
+    expect(await screen.findByText('Line 2 could not be read')).toBeOnTheScreen();
+  });
+
+  it('goes back from the summary to the first step', async () => {
+    await pasteLabels();
+    await screen.findByText('Review the import');
+
+    await pressControls('Back');
+
+    expect(await screen.findByText('Import labels')).toBeOnTheScreen();
+  });
+
+  it('copies imported notes only after a confirmation', async () => {
+    const { app, line } = await pasteLabels();
+    await pressControls('Import 1 note');
     app.device.clipboard.text = '';
-    await pressButton('Copy 1 note');
+
+    await pressControls('Copy 1 note');
     expect(app.device.clipboard.text).toBe('');
-    await pressButton('Copy');
+    await pressControls('Copy');
 
     await waitFor(() => expect(app.device.clipboard.text).toBe(`${line}\n`));
   });
@@ -248,16 +281,16 @@ describe('Labels', () => {
 
     await scanText(app, JSON.stringify({ type: 'output', ref: `${txids[0]}:0`, label: 'Salary' }));
 
-    expect(await screen.findByText('1 label matches')).toBeTruthy();
+    expect(await screen.findByText('1 label matches')).toBeOnTheScreen();
   });
 
   it('refuses a pasted recovery phrase', async () => {
     const { app, walletId } = await renderWithPayments([]);
     app.navigate('LabelTransfer', { walletId });
-    app.device.clipboard.text = PHRASE;
+    app.device.clipboard.text = TEST_VECTOR_PHRASE;
 
-    await pressButton('Paste');
+    await pressControls('Paste');
 
-    expect(await screen.findByText(SECRET_MESSAGE)).toBeTruthy();
+    expect(await screen.findByText(SECRET_MESSAGE)).toBeOnTheScreen();
   });
 });

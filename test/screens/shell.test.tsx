@@ -4,6 +4,7 @@ import { FakeElectrumServer } from '../../dev/fakes/FakeElectrumServer';
 import { SampleWallet } from '../../dev/fakes/SampleWallet';
 import { openDatabase } from '../../src/core/infrastructure/database/openDatabase';
 import { prepareApp, renderApp, renderFreshApp } from '../support/renderApp';
+import { pressControls } from '../support/userActions';
 
 const SAVINGS = new SampleWallet('Savings');
 const LOCKED = { preferences: { biometricLock: true }, wallets: [SAVINGS] };
@@ -17,13 +18,9 @@ function createFundedChain() {
   return chain;
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function confirmWipe() {
   fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm'), 'DELETE');
-  await pressButton('Wipe');
+  await pressControls('Wipe');
 }
 
 function setAppStatus(app, status) {
@@ -32,7 +29,7 @@ function setAppStatus(app, status) {
 
 async function openSettings(options = {}) {
   const app = await renderApp(options);
-  await pressButton('Settings');
+  await pressControls('Settings');
   await screen.findByText('About');
   return app;
 }
@@ -42,7 +39,7 @@ describe('onboarding', () => {
     await renderFreshApp();
 
     fireEvent.press(screen.getByRole('radio', { name: /Public server through Tor/ }));
-    await pressButton('Continue');
+    await pressControls('Continue');
 
     expect(await screen.findByRole('radio', { name: 'Tor' })).toBeChecked();
   });
@@ -105,7 +102,7 @@ describe('settings', () => {
 
     fireEvent.press(screen.getByRole('switch', { name: 'Hide balances' }));
     await screen.findByRole('switch', { name: 'Hide balances', checked: true });
-    await pressButton('Back');
+    await pressControls('Back');
 
     expect(screen.getAllByText('•••')).not.toHaveLength(0);
     expect(screen.queryAllByText(/215/)).toHaveLength(0);
@@ -136,7 +133,7 @@ describe('settings', () => {
     const app = await renderApp();
     app.device.biometrics.biometryType = null;
 
-    await pressButton('Settings');
+    await pressControls('Settings');
 
     await waitFor(() =>
       expect(screen.getByRole('switch', { name: 'Require biometrics' })).toBeDisabled(),
@@ -148,7 +145,7 @@ describe('wipe', () => {
   it.each(['', 'delete', 'DELET'])('is disabled for the typed text "%s"', async typedText => {
     await openSettings();
 
-    await pressButton(/Wipe all data/);
+    await pressControls(/Wipe all data/);
     fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm'), typedText);
 
     expect(screen.getByRole('button', { name: 'Wipe' })).toBeDisabled();
@@ -158,7 +155,7 @@ describe('wipe', () => {
     const app = await openSettings({ wallets: [SAVINGS] });
     const previousKey = app.device.keyStore.key;
 
-    await pressButton(/Wipe all data/);
+    await pressControls(/Wipe all data/);
     await confirmWipe();
     await screen.findByText(ONBOARDING_TITLE);
 
@@ -173,8 +170,8 @@ describe('wipe', () => {
     await app.launch();
     await waitFor(() => expect(app.connector.openConnectionCount).toBe(1));
 
-    await pressButton('Settings');
-    await pressButton(/Wipe all data/);
+    await pressControls('Settings');
+    await pressControls(/Wipe all data/);
     await confirmWipe();
 
     expect(await screen.findByText(ONBOARDING_TITLE)).toBeOnTheScreen();
@@ -185,10 +182,10 @@ describe('wipe', () => {
     const app = await openSettings({ wallets: [SAVINGS] });
     jest.spyOn(app.device.databaseFile, 'delete').mockRejectedValueOnce(new Error('EBUSY'));
 
-    await pressButton(/Wipe all data/);
+    await pressControls(/Wipe all data/);
     await confirmWipe();
     await screen.findByText('The wipe did not finish.');
-    await pressButton('Try again');
+    await pressControls('Try again');
 
     expect(await screen.findByText(ONBOARDING_TITLE)).toBeOnTheScreen();
   });
@@ -217,7 +214,7 @@ describe('lock', () => {
     expect(app.device.biometrics.promptMessages).toHaveLength(1);
 
     app.device.biometrics.result = 'success';
-    await pressButton('Unlock');
+    await pressControls('Unlock');
 
     expect(await screen.findByText('Savings')).toBeOnTheScreen();
   });
@@ -234,7 +231,7 @@ describe('lock', () => {
     await app.launch();
     await screen.findByText('Biometrics are not available.');
 
-    await pressButton(/Wipe all data/);
+    await pressControls(/Wipe all data/);
     await confirmWipe();
 
     expect(await screen.findByText(ONBOARDING_TITLE)).toBeOnTheScreen();
@@ -242,7 +239,7 @@ describe('lock', () => {
 
   it('removes an open dialog in the background, without prompting there', async () => {
     const app = await openSettings(LOCKED);
-    await pressButton(/Wipe all data/);
+    await pressControls(/Wipe all data/);
     await screen.findByText('Wipe all data?');
 
     setAppStatus(app, 'background');
@@ -253,7 +250,7 @@ describe('lock', () => {
 
   it('keeps a typed label', async () => {
     const app = await renderApp(LOCKED);
-    await pressButton('Add wallet');
+    await pressControls('Add wallet');
     fireEvent.changeText(await screen.findByLabelText('Label'), 'Holiday');
 
     setAppStatus(app, 'background');
@@ -280,7 +277,7 @@ describe('start-up failure', () => {
     expect(screen.getByText('The phone’s secure storage could not be read.')).toBeOnTheScreen();
 
     app.device.keyStore.failsToRead = false;
-    await pressButton('Try again');
+    await pressControls('Try again');
 
     expect(await screen.findByText('Savings')).toBeOnTheScreen();
   });
@@ -291,7 +288,7 @@ describe('start-up failure', () => {
     await app.launch();
     expect(screen.queryByText('Wipe all data')).toBeNull();
 
-    await pressButton('Try again');
+    await pressControls('Try again');
 
     expect(await screen.findByText('Wipe all data')).toBeOnTheScreen();
   });
@@ -302,7 +299,7 @@ describe('start-up failure', () => {
     await app.launch();
     expect(screen.getByText('The data on this phone could not be unlocked.')).toBeOnTheScreen();
 
-    await pressButton('Wipe all data');
+    await pressControls('Wipe all data');
     await confirmWipe();
 
     expect(await screen.findByText(ONBOARDING_TITLE)).toBeOnTheScreen();
@@ -316,7 +313,7 @@ describe('start-up failure', () => {
     const openFile = jest.spyOn(app.device.databaseFile, 'open');
     await app.launch();
 
-    await pressButton('Try again');
+    await pressControls('Try again');
     await waitFor(() => expect(openFile).toHaveBeenCalledTimes(2));
 
     expect(await screen.findByText(/saved by a newer version/)).toBeOnTheScreen();

@@ -1,23 +1,19 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { FakeChain } from '../../dev/fakes/FakeChain';
 import { SampleWallet } from '../../dev/fakes/SampleWallet';
+import { TEST_VECTOR_PHRASE } from '../../dev/fakes/secretVectors';
 import { AppError } from '../../src/core/domain/errors/AppError';
 import { createCertificateError } from '../../src/core/domain/source/certificateProblem';
 import { OWN_SOURCE, prepareApp, renderApp, renderFreshApp } from '../support/renderApp';
+import { pressControls, typeText, waitForRoute } from '../support/userActions';
 
 // Every test uses the fake connector, so no host named here is resolved or dialled.
 
 const ONION_HOST = `${'a'.repeat(56)}.onion`;
-const RECOVERY_PHRASE = `${'abandon '.repeat(11)}about`;
 const TLS_SOURCE = { ...OWN_SOURCE, useTls: true };
 const FINGERPRINT = 'ab12'.repeat(16);
 
-const press = async (name: string) => fireEvent.press(await screen.findByLabelText(name));
-const pressText = async (text: string) => fireEvent.press(await screen.findByText(text));
 const getField = (label: string) => screen.getByLabelText(label);
-const fillField = (label: string, text: string) => fireEvent.changeText(getField(label), text);
-const waitForRoute = (app, routeName: string) =>
-  waitFor(() => expect(app.routeName).toBe(routeName));
 
 function createTestCertificateError(overrides = {}) {
   return createCertificateError({
@@ -40,9 +36,9 @@ async function openSourceSettings(options = {}) {
 describe('form', () => {
   it('shows an error for each invalid field and saves nothing', async () => {
     const app = await openSourceSettings({ source: null });
-    fillField('Port', '65536');
+    await typeText('Port', '65536');
 
-    await press('Save');
+    await pressControls('Save');
 
     expect(await screen.findByText('Enter a host name or IP address.')).toBeOnTheScreen();
     expect(screen.getByText('Enter a port from 1 to 65535.')).toBeOnTheScreen();
@@ -51,11 +47,11 @@ describe('form', () => {
 
   it('refuses a public host as own server until the mode changes', async () => {
     await openSourceSettings();
-    fillField('Host', 'electrum.blockstream.info');
-    await press('Test');
+    await typeText('Host', 'electrum.blockstream.info');
+    await pressControls('Test');
     await screen.findByText(/This is a public server/);
 
-    await press('Direct');
+    await pressControls('Direct');
 
     await waitFor(() => expect(screen.queryByText(/This is a public server/)).toBeNull());
   });
@@ -63,7 +59,7 @@ describe('form', () => {
   it('splits a connection string that is pasted into the host field', async () => {
     await openSourceSettings({ source: null });
 
-    fillField('Host', ' Umbrel.local:50001:t\n');
+    await typeText('Host', ' Umbrel.local:50001:t\n');
 
     expect(getField('Host')).toHaveDisplayValue('umbrel.local');
     expect(getField('Port')).toHaveDisplayValue('50001');
@@ -72,7 +68,7 @@ describe('form', () => {
 
   it('turns the proxy on for a scanned onion address', async () => {
     const app = await openSourceSettings();
-    await press('Scan QR');
+    await pressControls('Scan QR');
     await waitFor(() => expect(app.device.qrScanner.isScanning).toBe(true));
 
     act(() => app.device.qrScanner.emitFrame(`${ONION_HOST}:50001:t`));
@@ -85,7 +81,7 @@ describe('form', () => {
     const app = await openSourceSettings();
     app.device.clipboard.text = 'https://umbrel.local/apps';
 
-    await press('Paste');
+    await pressControls('Paste');
 
     expect(await screen.findByText('This is not an Electrum server address.')).toBeOnTheScreen();
     expect(getField('Host')).toHaveDisplayValue(OWN_SOURCE.host);
@@ -94,7 +90,7 @@ describe('form', () => {
   it('clears a recovery phrase from the host field', async () => {
     await openSourceSettings();
 
-    fillField('Host', RECOVERY_PHRASE);
+    await typeText('Host', TEST_VECTOR_PHRASE);
 
     expect(screen.getByText(/This looks like a secret key/)).toBeOnTheScreen();
     expect(getField('Host')).toHaveDisplayValue('');
@@ -102,10 +98,10 @@ describe('form', () => {
 
   it('fills in a suggested server without connecting', async () => {
     const app = await openSourceSettings({ source: null });
-    await press('Direct');
+    await pressControls('Direct');
 
-    await press('Public servers');
-    await pressText('Blockstream');
+    await pressControls('Public servers');
+    await pressControls('Blockstream');
 
     expect(getField('Host')).toHaveDisplayValue('electrum.blockstream.info');
     expect(app.connector.configs).toEqual([]);
@@ -113,9 +109,9 @@ describe('form', () => {
 
   it('asks before leaving with unsaved changes', async () => {
     const app = await openSourceSettings();
-    fillField('Port', '50003');
+    await typeText('Port', '50003');
 
-    await press('Back');
+    await pressControls('Back');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
     expect(app.routeName).toBe('SourceSettings');
@@ -134,11 +130,11 @@ describe('Test', () => {
   it('shows the tip height, the round trip and the network until a field changes', async () => {
     await openSourceSettings({ chain: new FakeChain({ tipHeight: 800_010 }) });
 
-    await press('Test');
+    await pressControls('Test');
     expect(await screen.findByText('800,010')).toBeOnTheScreen();
     expect(screen.getByText(/^\d+ ms$/)).toBeOnTheScreen();
     expect(screen.getByText('Mainnet')).toBeOnTheScreen();
-    fillField('Port', '50003');
+    await typeText('Port', '50003');
 
     expect(screen.queryByText('Connected')).toBeNull();
   });
@@ -146,9 +142,9 @@ describe('Test', () => {
   it('names the step that failed', async () => {
     const app = await openSourceSettings();
     app.connector.connectionError = new AppError('proxy_unreachable', 'refused');
-    await press('Tor');
+    await pressControls('Tor');
 
-    await press('Test');
+    await pressControls('Test');
 
     expect(await screen.findByText('Tor proxy unreachable')).toBeOnTheScreen();
     expect(screen.getByLabelText('Failed step: Tor proxy')).toBeOnTheScreen();
@@ -158,7 +154,7 @@ describe('Test', () => {
     const tipTime = Math.floor(Date.now() / 1000) - 7.5 * 3600;
     await openSourceSettings({ chain: new FakeChain({ tipTime }) });
 
-    await press('Test');
+    await pressControls('Test');
 
     expect(await screen.findByText('Its latest block is 7 hours old')).toBeOnTheScreen();
   });
@@ -166,7 +162,7 @@ describe('Test', () => {
   it('closes its connection when the app goes to the background', async () => {
     const app = await openSourceSettings();
     app.connector.beforeCall = () => new Promise(() => {});
-    await press('Test');
+    await pressControls('Test');
     await waitFor(() => expect(app.connector.calls).toHaveLength(1));
 
     act(() => app.device.appLifecycle.setStatus('background'));
@@ -178,9 +174,9 @@ describe('Test', () => {
 describe('Save', () => {
   it('returns to Home, which shows the new exposure', async () => {
     const app = await openSourceSettings();
-    await press('Direct');
+    await pressControls('Direct');
 
-    await press('Save');
+    await pressControls('Save');
 
     await waitForRoute(app, 'Home');
     expect(await screen.findByText('IP exposed')).toBeOnTheScreen();
@@ -189,9 +185,9 @@ describe('Save', () => {
   it('saves a TLS server that is unreachable, and says so', async () => {
     const app = await openSourceSettings();
     app.connector.connectionError = new AppError('server_unreachable', 'refused');
-    await press('TLS');
+    await pressControls('TLS');
 
-    await press('Save');
+    await pressControls('Save');
 
     await waitForRoute(app, 'Home');
     expect(await app.services.source.getSource()).toMatchObject({ useTls: true });
@@ -204,9 +200,9 @@ describe('Save', () => {
   ])('ends onboarding with %s', async (label, expectedSource) => {
     const app = await renderFreshApp();
     app.navigate('SourceSettings', { onboardingMode: 'tor_public' });
-    fillField('Host', 'node.test:50002:s');
+    await typeText('Host', 'node.test:50002:s');
 
-    await press(label);
+    await pressControls(label);
 
     await waitForRoute(app, 'Home');
     expect(await app.services.preferences.getPreferences()).toMatchObject({ onboarded: true });
@@ -221,7 +217,7 @@ describe('certificate review', () => {
     const app = await openSourceSettings({ source: TLS_SOURCE });
     const approveCertificate = jest.spyOn(app.services.source, 'approveCertificate');
     app.connector.connectionError = createTestCertificateError();
-    await press(buttonLabel);
+    await pressControls(buttonLabel);
     await screen.findByLabelText(/^SHA-256 fingerprint: AB12 AB12/);
     app.connector.connectionError = null;
     return { app, approveCertificate };
@@ -230,7 +226,7 @@ describe('certificate review', () => {
   it('pins the shown fingerprint and tests again', async () => {
     const { approveCertificate } = await openReviewWith('Test');
 
-    await press('Trust');
+    await pressControls('Trust');
 
     expect(await screen.findByText('Connected')).toBeOnTheScreen();
     expect(approveCertificate).toHaveBeenCalledWith(
@@ -242,7 +238,7 @@ describe('certificate review', () => {
   it('pins nothing when it is cancelled', async () => {
     const { approveCertificate } = await openReviewWith('Test');
 
-    await press('Cancel');
+    await pressControls('Cancel');
 
     expect(screen.getByText('Review certificate')).toBeOnTheScreen();
     expect(approveCertificate).not.toHaveBeenCalled();
@@ -251,7 +247,7 @@ describe('certificate review', () => {
   it('opens on Save, and leaves the screen after the approval', async () => {
     const { app } = await openReviewWith('Save');
 
-    await press('Trust');
+    await pressControls('Trust');
 
     await waitForRoute(app, 'Home');
   });
@@ -264,11 +260,11 @@ describe('certificate review', () => {
     });
     await app.launch();
 
-    await pressText('Tap to review the server’s certificate.');
-    await pressText('Review certificate');
+    await pressControls('Tap to review the server’s certificate.');
+    await pressControls('Review certificate');
     expect(await screen.findByLabelText(/^Approved earlier: CD34/)).toBeOnTheScreen();
     app.connector.connectionError = null;
-    await press('Trust new');
+    await pressControls('Trust new');
 
     await waitFor(async () =>
       expect(await app.services.wallets.listWallets()).toMatchObject([{ syncState: 'ok' }]),
@@ -280,7 +276,7 @@ describe('SourceCard', () => {
   it('leads to the settings when no source is saved', async () => {
     const app = await renderApp({ source: null });
 
-    await pressText('Choose a blockchain source');
+    await pressControls('Choose a blockchain source');
 
     expect(app.routeName).toBe('SourceSettings');
   });

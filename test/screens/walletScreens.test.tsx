@@ -194,7 +194,7 @@ describe('Wallet Detail', () => {
 
     await waitFor(() =>
       expect(screen.UNSAFE_getByType(FlatList).props.data).toMatchObject([
-        { key: replacementTxid },
+        { item: { key: replacementTxid } },
       ]),
     );
     await expectText('Pending 100,000 sats');

@@ -4,12 +4,16 @@ import { StyleSheet } from 'react-native';
 import type { AddressListItem } from '../../core/application/ports/addressQueries';
 import { useAddressElider } from '../hooks/useAddressElider';
 import { CHAIN_NAMES, describeAddressUse } from '../text/addressTexts';
+import { FINDING_KIND_TEXTS } from '../text/findingTexts';
 import { Amount } from './base/Amount';
 import { Badge } from './base/Badge';
 import { ListRow } from './base/ListRow';
 import { Text } from './base/Text';
 import { NoteLine } from './NoteLine';
-import { UTXO_FLAG_ICONS } from './UtxoRow';
+import { RowLine } from './RowLine';
+
+const MINIMUM_START_WIDTH = 90;
+const MINIMUM_CONTEXT_WIDTH = 200;
 
 interface AddressRowProps {
   readonly item: AddressListItem;
@@ -35,14 +39,30 @@ export const AddressRow = memo(function AddressRowContent({
           {`#${item.index}`}
         </Text>
       }
-      title={<Text variant="mono">{elideAddress(address)}</Text>}
-      subtitle={[...context, describeAddressUse(item)].join(' · ')}
-      trailing={
-        <>
-          {item.isUsed && <Amount sats={item.balanceSats} network={item.network} />}
-          {item.isReused && <Badge label="Reused" tone="warn" icon={UTXO_FLAG_ICONS.reused} />}
-          {isNextUnused && <Badge label="Next unused" tone="success" />}
-        </>
+      title={
+        <RowLine
+          minimumStartWidth={MINIMUM_START_WIDTH}
+          start={<Text variant="mono">{elideAddress(address)}</Text>}
+          end={item.isUsed && <Amount sats={item.balanceSats} network={item.network} />}
+        />
+      }
+      subtitle={
+        <RowLine
+          minimumStartWidth={showsWallet ? MINIMUM_CONTEXT_WIDTH : MINIMUM_START_WIDTH}
+          start={
+            <Text variant="caption" tone="secondary">
+              {[...context, describeAddressUse(item)].join(' · ')}
+            </Text>
+          }
+          end={
+            <>
+              {item.isReused && (
+                <Badge label="Reused" tone="warn" icon={FINDING_KIND_TEXTS.address_reuse.icon} />
+              )}
+              {isNextUnused && <Badge label="Next unused" tone="success" />}
+            </>
+          }
+        />
       }
       onPress={() => navigation.navigate('AddressDetail', { walletId, address })}
     >

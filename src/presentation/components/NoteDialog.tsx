@@ -7,6 +7,7 @@ import {
 import type { NoteTarget } from '../../core/domain/notes/types';
 import { formatCount } from '../../shared/format/number';
 import { describeError } from '../errors/describeError';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useSecretGuard } from '../hooks/useSecretGuard';
 import { useServices } from '../hooks/useServices';
 import { Button } from './base/Button';
@@ -16,6 +17,8 @@ import { Text } from './base/Text';
 import { TextField } from './base/TextField';
 import { showToast } from './base/toast';
 import { SecretNotice } from './SecretNotice';
+
+const DISCARD_QUESTION = 'Discard what you typed?';
 
 interface NoteDialogProps {
   readonly isVisible: boolean;
@@ -44,6 +47,7 @@ export function NoteDialog({
     excessCount > 0 ? `Too long by ${formatCount(excessCount, 'character')}.` : null;
   // A field that the secret guard cleared is not a request to delete the saved note.
   const isDeletion = characterCount === 0 && savedText !== '' && !isSecretRejected;
+  useAnnouncement(status === 'confirming_discard' ? DISCARD_QUESTION : null);
 
   function closeDialog(): void {
     setStatus('editing');
@@ -74,8 +78,8 @@ export function NoteDialog({
 
   const discardFooter = (
     <>
-      <Text variant="captionStrong" tone="warn" align="center" accessibilityRole="alert">
-        Discard what you typed?
+      <Text variant="captionStrong" tone="warn" align="center">
+        {DISCARD_QUESTION}
       </Text>
       <ButtonRow>
         <Button variant="secondary" label="Keep editing" onPress={() => setStatus('editing')} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../shared/theme/colors';
 import { SPACING } from '../../shared/theme/layout';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { IconName } from './base/Icon';
 import { IconTile } from './base/IconTile';
 import { Text } from './base/Text';
@@ -15,8 +16,9 @@ interface ResultHeadingProps {
 
 /** The outcome of a check, centred above its details. */
 export function ResultHeading({ icon, tone, title, message }: ResultHeadingProps): ReactElement {
+  useAnnouncement(`${title}. ${message}`);
   return (
-    <View aria-live="polite" style={styles.heading}>
+    <View style={styles.heading}>
       <IconTile icon={icon} tone={tone} size={56} />
       <Text variant="heading" align="center" accessibilityRole="header" style={styles.title}>
         {title}

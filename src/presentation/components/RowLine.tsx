@@ -25,7 +25,6 @@ const styles = StyleSheet.create({
   start: { flexGrow: 1, flexShrink: 1 },
   end: {
     maxWidth: '100%',
-    marginLeft: 'auto',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

@@ -5,14 +5,20 @@ import { Notice } from './base/Notice';
 import { Text } from './base/Text';
 
 const SECRET_TEXT = describeErrorRecord({ code: 'secret_rejected', details: {} });
+const FREE_TEXT_ADVICE = 'It was cleared and nothing was saved.';
 
 interface SecretNoticeProps {
   /** False for a secret that came from the camera. */
   readonly offersClipboardClearing?: boolean;
+  /** Adds the advice to export the public key instead. */
+  readonly expectsPublicKey?: boolean;
 }
 
 /** Render it under a field while its `useSecretGuard` reports `isSecretRejected`. */
-export function SecretNotice({ offersClipboardClearing = true }: SecretNoticeProps): ReactElement {
+export function SecretNotice({
+  offersClipboardClearing = true,
+  expectsPublicKey = false,
+}: SecretNoticeProps): ReactElement {
   const { clipboard } = useServices().device;
   const [isClipboardCleared, setIsClipboardCleared] = useState(false);
 
@@ -27,7 +33,7 @@ export function SecretNotice({ offersClipboardClearing = true }: SecretNoticePro
       tone="high"
       icon="shield-alert"
       title={SECRET_TEXT.message}
-      message={SECRET_TEXT.advice}
+      message={expectsPublicKey ? SECRET_TEXT.advice : FREE_TEXT_ADVICE}
       actions={showsAction ? [{ label: 'Clear clipboard', onPress: clearClipboard }] : []}
     >
       {isClipboardCleared && (

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type FlatListProps } from 'react-native';
 import { SPACING } from '../../shared/theme/layout';
 import { ListCardItem } from './base/ListCardItem';
 import { ListScreen } from './base/ListScreen';
@@ -7,22 +7,23 @@ import type { ScreenLayoutProps } from './base/ScreenFrame';
 import { SectionHeading } from './base/SectionHeading';
 
 export interface CardSection<Item> {
-  /** Unique among the sections. */
-  readonly title: string;
+  /** A section without a title has no heading. */
+  readonly title?: string;
   readonly items: readonly Item[];
 }
 
 interface Row<Item> {
   readonly item: Item;
-  readonly sectionTitle: string;
+  readonly sectionTitle: string | undefined;
   readonly isFirst: boolean;
   readonly isLast: boolean;
 }
 
-interface SectionListScreenProps<Item> extends ScreenLayoutProps {
+interface SectionListScreenProps<Item>
+  extends ScreenLayoutProps, Pick<FlatListProps<unknown>, 'refreshControl' | 'onEndReached'> {
   /** A section without items is not drawn. */
   readonly sections: readonly CardSection<Item>[];
-  /** The key is unique within a section. */
+  /** The key is unique among the sections that have the same title. */
   readonly getItemKey: (item: Item) => string;
   readonly renderItem: (item: Item) => ReactElement;
   readonly header?: ReactElement;
@@ -31,7 +32,7 @@ interface SectionListScreenProps<Item> extends ScreenLayoutProps {
   readonly emptyContent?: ReactElement | null;
 }
 
-/** A virtualised screen with one titled card per section. */
+/** A virtualised screen with one card per section. */
 export function SectionListScreen<Item>({
   sections,
   getItemKey,
@@ -54,8 +55,12 @@ export function SectionListScreen<Item>({
       renderItem={({ item: row }) => (
         <>
           {row.isFirst && (
-            <View style={styles.heading}>
-              <SectionHeading variant="label" title={row.sectionTitle} />
+            <View style={styles.sectionStart}>
+              {row.sectionTitle !== undefined && (
+                <View style={styles.heading}>
+                  <SectionHeading variant="label" title={row.sectionTitle} />
+                </View>
+              )}
             </View>
           )}
           <ListCardItem isFirst={row.isFirst} isLast={row.isLast}>
@@ -77,6 +82,7 @@ function listRows<Item>({ title, items }: CardSection<Item>): Row<Item>[] {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: SPACING.screen, paddingBottom: 10 },
+  sectionStart: { paddingTop: SPACING.lg },
+  heading: { paddingTop: SPACING.xs, paddingBottom: 10 },
   footer: { paddingTop: SPACING.lg },
 });

@@ -17,6 +17,8 @@ import { ConfirmationStatus } from './ConfirmationStatus';
 import { NoteLine } from './NoteLine';
 import { RowLine } from './RowLine';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const KIND_ICONS: Readonly<Record<TransactionKind, { icon: IconName; tone: Tone }>> = {
   received: { icon: 'arrow-bottom-left', tone: 'success' },
   sent: { icon: 'arrow-top-right', tone: 'secondary' },
@@ -49,8 +51,12 @@ export const TransactionRow = memo(function TransactionRowContent({
   const date = dateText ?? formatRelativeTime(item.time, nowMs);
   const fee =
     feeSats === null
-      ? ''
-      : ` · ${FEE_NAMES[item.feePayer]} ${formatAmount(feeSats, network, { unit: 'sats' })}`;
+      ? null
+      : `${FEE_NAMES[item.feePayer]} ${formatAmount(feeSats, network, { unit: 'sats' })}`;
+  // A narrow row wraps before the fee, never inside it.
+  const details = showsWallet
+    ? [item.walletLabel, date]
+    : [date.replace(/^./, letter => letter.toUpperCase()), fee?.replace(/ /g, NO_BREAK_SPACE)];
 
   return (
     <ListRow
@@ -76,7 +82,7 @@ export const TransactionRow = memo(function TransactionRowContent({
         <RowLine
           start={
             <Text variant="caption" tone="secondary">
-              {showsWallet ? `${item.walletLabel} · ${date}` : date + fee}
+              {details.filter(Boolean).join(' · ')}
             </Text>
           }
           end={<ConfirmationStatus confirmationCount={item.confirmationCount} />}

@@ -17,7 +17,13 @@ export function describeAddressUse(item: {
   if (!item.isUsed) {
     return 'Unused';
   }
-  return item.receiveCount === 1
-    ? 'Received once'
-    : `Received ${formatInteger(item.receiveCount)} times`;
+  return `Received ${formatTimes(item.receiveCount)}`;
+}
+
+/** Returns "once", "twice" or "3 times". */
+export function formatTimes(count: number): string {
+  if (count === 1) {
+    return 'once';
+  }
+  return count === 2 ? 'twice' : `${formatInteger(count)} times`;
 }

@@ -1,9 +1,9 @@
 import type { FindingItem } from '../../core/application/ports/findingRepository';
 import type { FindingKind, Severity } from '../../core/domain/privacy/types';
 import { formatDate } from '../../shared/format/date';
-import { elideAddress } from '../../shared/format/identifier';
 import { formatCount, formatInteger } from '../../shared/format/number';
 import type { IconName } from '../components/base/Icon';
+import { formatTimes } from './addressTexts';
 
 export interface FindingText {
   readonly title: string;
@@ -51,21 +51,21 @@ export const FINDING_KIND_TEXTS: Readonly<Record<FindingKind, FindingKindText>> 
     icon: 'grain',
     formatGroupTitle: count => `${formatCount(count, 'tiny coin')} from others`,
     explanation:
-      'Some may be test payments, but tiny coins can also be used to track you. Leave those you did not expect unspent.',
+      'Some may be test payments, but tiny coins can also be used to track you. Your signing wallet can freeze them, so that they link nothing.',
   },
   merged_inputs: {
     badgeLabel: 'Merged inputs',
     icon: 'call-merge',
     formatGroupTitle: count => `${formatCount(count, 'transaction')} with merged inputs`,
     explanation:
-      'Others may guess that addresses spent together share an owner. Check links before you combine coins.',
+      'Others may guess that addresses spent together share an owner. “Check links” shows this before you spend.',
   },
   round_payment: {
     badgeLabel: 'Round payment',
     icon: 'bitcoin',
     formatGroupTitle: count => formatCount(count, 'round payment'),
     explanation:
-      'A round amount lets others tell the payment from your change, and follow the change. Pay an uneven amount when you can.',
+      'A round amount lets others tell the payment from your change, and follow the change. Uneven amounts hide which is which.',
   },
 };
 
@@ -83,8 +83,9 @@ export function describeFinding(finding: FindingItem, isOnionSource: boolean): F
       };
     case 'address_reuse':
       return {
-        title: `Address used ${formatInteger(finding.occurrenceCount)} times`,
-        explanation: `Everyone who paid ${elideAddress(finding.refId)} can see the other payments. Give out a new address each time.`,
+        title: `Address used ${formatTimes(finding.occurrenceCount)}`,
+        explanation:
+          'Everyone who paid it can see the other payments. Give out a new address each time.',
       };
     case 'dust_received':
       return describeDust(finding);
@@ -105,12 +106,12 @@ function describeDust({ isOnReusedAddress }: FindingItem): FindingText {
     ? {
         title: 'Dust from someone else',
         explanation:
-          'Tiny coins can be used to track you, and spending this one with others links them. Leave it unspent.',
+          'Its sender can follow it to any coin spent with it. Your signing wallet can freeze it to prevent that.',
       }
     : {
         title: 'Tiny payment, possibly dust',
         explanation:
-          'It arrived at a fresh address, so it may be a test payment. If you did not expect it, leave it unspent: spending it with other coins links them.',
+          'It came to a new address, so it may be a test payment. Its sender can follow it to any coin spent with it. Your signing wallet can freeze it.',
       };
 }
 
@@ -120,10 +121,10 @@ function describeMergedInputs(finding: FindingItem): FindingText {
   return finding.hasForeignInputs
     ? {
         title: `${addresses} in a joint spend`,
-        explanation: `${date}. Others added inputs too, so observers cannot be sure yours share an owner. Keep its coins apart.`,
+        explanation: `${date}. Others added inputs too, so observers cannot be sure yours share an owner. Spending its coins together would confirm it.`,
       }
     : {
         title: `${addresses} spent together`,
-        explanation: `${date}. Anyone can now guess they share an owner. Check links next time.`,
+        explanation: `${date}. Anyone can now guess they share an owner. “Check links” shows this before you spend.`,
       };
 }

@@ -19,7 +19,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { Amount } from '../base/Amount';
 import { Text } from '../base/Text';
 
-export const PLOT_HEIGHT = 96;
+export const PLOT_HEIGHT = 76;
 
 /** Keeps the marker's halo inside the drawing. */
 const MARKER_RADIUS = 8;

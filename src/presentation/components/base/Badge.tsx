@@ -49,9 +49,11 @@ export function Badge({
 const styles = StyleSheet.create({
   container: { flexDirection: 'row', maxWidth: '100%' },
   pill: {
+    minWidth: 44,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 5,
     paddingHorizontal: 9,
     paddingVertical: SPACING.xs,

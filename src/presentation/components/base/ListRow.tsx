@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: SPACING.xs },
   columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   texts: { flexGrow: 1, flexShrink: 1, gap: 1 },
-  trailing: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end', gap: 1 },
+  trailing: { maxWidth: '100%', alignItems: 'flex-end', gap: 1 },
 });

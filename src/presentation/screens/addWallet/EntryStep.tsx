@@ -45,7 +45,7 @@ export function EntryStep({ form, keyInput, onScan, onSubmit }: EntryStepProps):
         multiline
         onChangeText={keyInput.changeText}
       />
-      {isSecretRejected && <SecretNotice />}
+      {isSecretRejected && <SecretNotice expectsPublicKey />}
       {error !== null && <ErrorNotice error={error} />}
       <ButtonRow>
         <Button

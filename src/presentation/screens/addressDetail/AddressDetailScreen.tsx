@@ -4,7 +4,7 @@ import type { Wallet } from '../../../core/domain/wallet/types';
 import { BottomActionBar } from '../../components/base/BottomActionBar';
 import { Button } from '../../components/base/Button';
 import { OfflineBanner } from '../../components/base/OfflineBanner';
-import { CardListScreen } from '../../components/CardListScreen';
+import { PagedListScreen } from '../../components/PagedListScreen';
 import { DetailPlaceholderScreen } from '../../components/DetailPlaceholderScreen';
 import { FindingBadges } from '../../components/FindingBadges';
 import { NoteCard } from '../../components/NoteCard';
@@ -53,7 +53,7 @@ function AddressContent({ item, wallet }: AddressContentProps): ReactElement {
   );
 
   return (
-    <CardListScreen
+    <PagedListScreen
       title={`${CHAIN_NAMES[item.chain]} address #${item.index}`}
       actionBar={
         <BottomActionBar>
@@ -78,6 +78,6 @@ function AddressContent({ item, wallet }: AddressContentProps): ReactElement {
       <FindingBadges walletId={walletId} refId={address} />
       <AddressFacts item={item} descriptorText={wallet.descriptorText} />
       <NoteCard target={{ walletId, refType: 'address', refId: address }} />
-    </CardListScreen>
+    </PagedListScreen>
   );
 }

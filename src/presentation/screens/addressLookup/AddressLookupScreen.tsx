@@ -55,97 +55,110 @@ export function AddressLookupScreen({
     }
   }
 
-  if (wallets.length === 0) {
-    return (
-      <Screen title={TITLE}>
-        <EmptyState
-          icon="wallet-outline"
-          title="No wallets yet"
-          message="Add a wallet, and Satglass can tell whether an address belongs to it."
+  function renderStep(): ReactElement {
+    if (wallets.length === 0) {
+      return (
+        <Screen title={TITLE}>
+          <EmptyState
+            icon="wallet-outline"
+            title="No wallets yet"
+            message="Add a wallet, and Satglass can tell whether an address belongs to it."
+          >
+            <Button
+              icon="plus"
+              label="Add wallet"
+              onPress={() => navigation.navigate('AddWallet')}
+            />
+          </EmptyState>
+        </Screen>
+      );
+    }
+    if (state.status === 'found' || state.status === 'not_found') {
+      return (
+        <Screen
+          title={TITLE}
+          actionBar={
+            <BottomActionBar>
+              <Button label="Check another" onPress={() => changeText('')} />
+            </BottomActionBar>
+          }
         >
-          <Button icon="plus" label="Add wallet" onPress={() => navigation.navigate('AddWallet')} />
-        </EmptyState>
-      </Screen>
-    );
-  }
-  if (state.status === 'found' || state.status === 'not_found') {
+          {state.status === 'found' ? (
+            <AddressMatchResult match={state} />
+          ) : (
+            <AddressMissResult miss={state} />
+          )}
+        </Screen>
+      );
+    }
     return (
       <Screen
         title={TITLE}
         actionBar={
           <BottomActionBar>
-            <Button label="Check another" onPress={() => changeText('')} />
+            {state.status === 'running' ? (
+              <Button variant="plain" label="Cancel" onPress={resetLookup} />
+            ) : (
+              <Button
+                label="Check address"
+                isDisabled={text.trim() === ''}
+                onPress={() => checkText(text)}
+              />
+            )}
           </BottomActionBar>
         }
       >
-        {state.status === 'found' ? (
-          <AddressMatchResult match={state} />
+        <Text tone="secondary">
+          Check an address before you give it out or withdraw to it. Satglass works it out on this
+          phone and asks no server.
+        </Text>
+        <TextField
+          label="Address or payment link"
+          placeholder="bc1q…"
+          multiline
+          isMono
+          isVerbatim
+          value={text}
+          onChangeText={changeText}
+          isInvalid={isSecretRejected}
+          error={
+            state.status === 'failed' ? `${state.error.message} ${state.error.advice ?? ''}` : null
+          }
+        />
+        {isSecretRejected && <SecretNotice />}
+        {state.status === 'running' ? (
+          <LookupProgressCard progress={state.progress} />
         ) : (
-          <AddressMissResult miss={state} />
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              icon="content-paste"
+              label="Paste"
+              onPress={() => clipboard.readText().then(checkText, showErrorToast)}
+            />
+            <Button
+              variant="secondary"
+              icon="qrcode-scan"
+              label="Scan QR"
+              onPress={() => setIsScanning(true)}
+            />
+          </ButtonRow>
         )}
       </Screen>
     );
   }
+
+  // The scanner stands beside the steps, so that a fast result does not cut its exit animation.
   return (
-    <Screen
-      title={TITLE}
-      actionBar={
-        <BottomActionBar>
-          {state.status === 'running' ? (
-            <Button variant="plain" label="Cancel" onPress={resetLookup} />
-          ) : (
-            <Button
-              label="Check address"
-              isDisabled={text.trim() === ''}
-              onPress={() => checkText(text)}
-            />
-          )}
-        </BottomActionBar>
-      }
-    >
-      <Text tone="secondary">
-        Check an address before you give it out or withdraw to it. Satglass works it out on this
-        phone and asks no server.
-      </Text>
-      <TextField
-        label="Address or payment link"
-        placeholder="bc1q…"
-        multiline
-        isMono
-        isVerbatim
-        value={text}
-        onChangeText={changeText}
-        isInvalid={isSecretRejected}
-        error={
-          state.status === 'failed' ? `${state.error.message} ${state.error.advice ?? ''}` : null
-        }
-      />
-      {isSecretRejected && <SecretNotice />}
-      {state.status === 'running' ? (
-        <LookupProgressCard progress={state.progress} />
-      ) : (
-        <ButtonRow>
-          <Button
-            variant="secondary"
-            icon="content-paste"
-            label="Paste"
-            onPress={() => clipboard.readText().then(checkText, showErrorToast)}
-          />
-          <Button
-            variant="secondary"
-            icon="qrcode-scan"
-            label="Scan QR"
-            onPress={() => setIsScanning(true)}
-          />
-        </ButtonRow>
-      )}
+    <>
+      {renderStep()}
       <ScannerModal
         isVisible={isScanning}
         title="Scan an address"
-        hint="Point the camera at the address's QR code."
+        hint="Point the camera at the address’s QR code."
         onScanned={checkText}
         onClose={() => setIsScanning(false)}
       />
-    </Screen>
+    </>
   );
 }

@@ -27,7 +27,6 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const recentActivity = useDatabaseQuery(['recentActivity'], () =>
     activity.listRecentTransactions(RECENT_TRANSACTION_COUNT),
   );
-  const hasWallets = wallets.length > 0;
 
   return (
     <Screen
@@ -37,21 +36,12 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       refreshControl={refreshControl}
       actionBar={
         <BottomActionBar>
-          {hasWallets ? (
-            <Button
-              variant="plain"
-              icon="shield-search"
-              label="Privacy review"
-              onPress={() => navigation.navigate('PrivacyReview')}
-            />
-          ) : (
-            <Button
-              variant="plain"
-              icon="qrcode-scan"
-              label="Scan QR"
-              onPress={() => navigation.navigate('AddWallet', { opensScanner: true })}
-            />
-          )}
+          <Button
+            variant="plain"
+            icon="shield-search"
+            label="Privacy review"
+            onPress={() => navigation.navigate('PrivacyReview')}
+          />
           <Button icon="plus" label="Add wallet" onPress={() => navigation.navigate('AddWallet')} />
         </BottomActionBar>
       }
@@ -59,7 +49,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       <OfflineBanner lastSyncAt={findOldestSyncTime(wallets)} />
       <TotalBalance wallets={wallets} isChartDeferred={recentActivity.isLoading} />
       <SourceCard />
-      {hasWallets ? (
+      {wallets.length > 0 ? (
         <Section title="Wallets">
           <ListCard>
             {wallets.map(wallet => (
@@ -72,7 +62,14 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           icon="wallet-outline"
           title="No wallets yet"
           message="Add one with its descriptor or extended public key. No secret is needed."
-        />
+        >
+          <Button
+            variant="link"
+            icon="qrcode-scan"
+            label="Scan QR"
+            onPress={() => navigation.navigate('AddWallet', { opensScanner: true })}
+          />
+        </EmptyState>
       )}
       {wallets.some(wallet => wallet.transactionCount > 0) && (
         <RecentActivity query={recentActivity} />

@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Wallet } from '../../../core/domain/wallet/types';
+import { SPACING } from '../../../shared/theme/layout';
 import { Amount } from '../../components/base/Amount';
+import { Icon } from '../../components/base/Icon';
 import { IconTile } from '../../components/base/IconTile';
 import { ListRow } from '../../components/base/ListRow';
 import { ProgressRing } from '../../components/base/ProgressRing';
@@ -16,7 +19,6 @@ import { describeWalletType } from '../../text/walletTexts';
 
 export function WalletRow({ wallet }: { readonly wallet: Wallet }): ReactElement {
   const navigation = useNavigation();
-  const { formatAmount } = useAmountFormatter();
   const { network, pendingSats } = wallet;
   const error = wallet.syncState === 'error' ? wallet.syncError : null;
   const walletIcon = wallet.scriptType === 'multi' ? 'vector-triangle' : 'wallet-outline';
@@ -38,28 +40,45 @@ export function WalletRow({ wallet }: { readonly wallet: Wallet }): ReactElement
       }
       subtitle={
         <RowLine
-          minimumStartWidth={90}
+          minimumStartWidth={pendingSats > 0 ? 104 : 90}
           start={
-            <Text variant="caption" tone="secondary">
-              {describeWalletType(wallet)}
-            </Text>
+            pendingSats > 0 ? (
+              <PendingAmount wallet={wallet} />
+            ) : (
+              <Text variant="caption" tone="secondary">
+                {describeWalletType(wallet)}
+              </Text>
+            )
           }
           end={<SyncStatus wallet={wallet} />}
         />
       }
       onPress={() => navigation.navigate('WalletDetail', { walletId: wallet.id })}
     >
-      {pendingSats > 0 && (
-        <Text variant="caption" tone="accent" align="right">
-          {`${formatAmount(pendingSats, network)} pending`}
-        </Text>
-      )}
       {error && (
         <Text variant="caption" tone="high">
           {describeErrorRecord(error).message}
         </Text>
       )}
     </ListRow>
+  );
+}
+
+function PendingAmount({ wallet }: { readonly wallet: Wallet }): ReactElement {
+  const { formatAmount } = useAmountFormatter();
+  const { network, pendingSats } = wallet;
+  return (
+    <View style={styles.pending}>
+      <Icon name="clock-outline" size={13} tone="accent" />
+      <Text
+        variant="caption"
+        tone="accent"
+        accessibilityLabel={`${formatAmount(pendingSats, network)} pending`}
+        style={styles.pendingText}
+      >
+        {formatAmount(pendingSats, network, { showsUnit: false })}
+      </Text>
+    </View>
   );
 }
 
@@ -82,3 +101,8 @@ function SyncStatus({ wallet }: { readonly wallet: Wallet }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  pending: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  pendingText: { flexShrink: 1 },
+});

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -40,6 +41,9 @@ export function ImportPreview({ wallet, plan, onClose }: ImportPreviewProps): Re
     [plan],
   );
 
+  // The header arrow, Android's back button and the iOS swipe all return to the first step.
+  usePreventRemove(true, onClose);
+
   async function applyImport(): Promise<void> {
     setIsSaving(true);
     try {
@@ -55,7 +59,6 @@ export function ImportPreview({ wallet, plan, onClose }: ImportPreviewProps): Re
   return (
     <SectionListScreen
       title="Review the import"
-      onBack={onClose}
       header={
         <View style={styles.header}>
           <ImportSummary wallet={wallet} plan={plan} />

@@ -34,7 +34,11 @@ export function ImportSummary({ wallet, plan }: ImportSummaryProps): ReactElemen
           icon="tag-check-outline"
           tone="accent"
           title={formatCount(matchedCount, 'label matches', 'labels match')}
-          message={`Nothing in ${wallet.label} has changed yet.`}
+          message={
+            matchedCount === unchangedCount
+              ? `${wallet.label} has these notes already.`
+              : `Nothing in ${wallet.label} has changed yet.`
+          }
         />
       ) : (
         <ResultHeading

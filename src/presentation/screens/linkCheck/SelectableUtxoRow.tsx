@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Network } from '../../../core/domain/descriptor/types';
 import type { LinkUtxo } from '../../../core/domain/privacy/linkCheck';
 import { SPACING } from '../../../shared/theme/layout';
@@ -33,7 +33,9 @@ export function SelectableUtxoRow({
         size={24}
         tone={isSelected ? 'accent' : 'secondary'}
       />
-      <LinkUtxoSummary utxo={utxo} network={network} />
+      <View style={styles.summary}>
+        <LinkUtxoSummary utxo={utxo} network={network} />
+      </View>
     </Touchable>
   );
 }
@@ -46,4 +48,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  summary: { flex: 1 },
 });

@@ -4,7 +4,6 @@ import { formatInteger } from '../../../shared/format/number';
 import { Button } from '../../components/base/Button';
 import { Icon } from '../../components/base/Icon';
 import { ListRow } from '../../components/base/ListRow';
-import { Text } from '../../components/base/Text';
 import { LinkUtxoSummary } from '../../components/LinkUtxoSummary';
 import { NoteRow } from '../../components/NoteRow';
 import { useOpenRef } from '../../hooks/useOpenRef';
@@ -29,11 +28,12 @@ export function ClusterEntryRow({ entry, wallet, onExpand }: ClusterEntryRowProp
               tone={entry.isSelected ? 'accent' : 'secondary'}
             />
           }
-          title={<LinkUtxoSummary utxo={entry.utxo} network={wallet.network} />}
-          trailing={
-            <Text variant="caption" tone="secondary">
-              {entry.isSelected ? 'Selected' : 'Linked'}
-            </Text>
+          title={
+            <LinkUtxoSummary
+              utxo={entry.utxo}
+              network={wallet.network}
+              statusText={entry.isSelected ? 'Selected' : 'Linked'}
+            />
           }
           onPress={() =>
             openRef({ walletId: wallet.id, refType: 'utxo', refId: entry.utxo.outpoint })

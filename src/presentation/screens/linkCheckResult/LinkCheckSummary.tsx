@@ -42,7 +42,7 @@ function describeVerdict({ verdict, clusters }: LinkCheck): VerdictText {
         tone: 'warn',
         title: `Would join ${formatInteger(clusters.length)} separate groups`,
         message:
-          'Observers would likely conclude that one person owns everything in them. To avoid that, spend from one group.',
+          'Observers would likely conclude that one person owns everything in them. UTXOs from one group reveal less.',
       };
   }
 }
@@ -74,7 +74,7 @@ export function LinkCheckSummary({ check, network }: LinkCheckSummaryProps): Rea
           tone="warn"
           icon="grain"
           title={formatCount(dustCount, 'selected UTXO is dust', 'selected UTXOs are dust')}
-          message="If it came from someone else, they can follow it to whatever you spend with it. Leave it out."
+          message="If it came from someone else, they can follow it to whatever you spend with it."
         />
       )}
       {reusedCount > 0 && (

@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import type { FindingItem } from '../../../core/application/ports/findingRepository';
 import { isOnionHost } from '../../../core/domain/source/endpoint';
 import { SPACING } from '../../../shared/theme/layout';
+import { elideAddress } from '../../../shared/format/identifier';
 import { Button } from '../../components/base/Button';
 import { ListRow } from '../../components/base/ListRow';
+import { Text } from '../../components/base/Text';
 import { SeverityTile } from '../../components/SeverityTile';
 import { useOpenRef } from '../../hooks/useOpenRef';
 import { useSetReviewed } from '../../hooks/useSetReviewed';
@@ -20,6 +22,8 @@ export function FindingRow({ finding }: { readonly finding: FindingItem }): Reac
   const { walletId, kind, refId, severity, isReviewed } = finding;
   const isOnionSource = source !== null && isOnionHost(source.host);
   const { title, explanation } = describeFinding(finding, isOnionSource);
+  const address = finding.refType === 'address' ? elideAddress(refId) : null;
+  const subject = address === null ? title : `${title}, ${address}`;
   const reviewLabel = isReviewed ? 'Reopen' : 'Mark reviewed';
 
   return (
@@ -27,8 +31,15 @@ export function FindingRow({ finding }: { readonly finding: FindingItem }): Reac
       <ListRow
         leading={<SeverityTile severity={severity} isReviewed={isReviewed} />}
         title={title}
-        subtitle={explanation}
-        accessibilityLabel={`${SEVERITY_NAMES[severity]}: ${title}. ${explanation}`}
+        subtitle={
+          <>
+            {address !== null && <Text variant="monoSmall">{address}</Text>}
+            <Text variant="caption" tone="secondary">
+              {explanation}
+            </Text>
+          </>
+        }
+        accessibilityLabel={`${SEVERITY_NAMES[severity]}: ${subject}. ${explanation}`}
         showsChevron
         onPress={() => openRef(finding)}
       />
@@ -37,7 +48,7 @@ export function FindingRow({ finding }: { readonly finding: FindingItem }): Reac
           variant="link"
           icon={isReviewed ? 'undo' : 'check'}
           label={reviewLabel}
-          accessibilityLabel={`${reviewLabel}: ${title}`}
+          accessibilityLabel={`${reviewLabel}: ${subject}`}
           onPress={() => setReviewed({ walletId, kind, refId }, !isReviewed)}
           style={styles.reviewButton}
         />

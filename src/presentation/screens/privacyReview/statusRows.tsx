@@ -53,7 +53,7 @@ export function WalletStatusRow({ wallet, hasReviews }: WalletStatusRowProps): R
       <ListRow
         leading={<IconTile icon="clock-outline" tone="secondary" />}
         title="Not checked yet"
-        subtitle="Findings appear after this wallet's first sync."
+        subtitle="Findings appear after this wallet’s first sync."
         showsChevron
         onPress={() => navigation.navigate('WalletDetail', { walletId: wallet.id })}
       />

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../../shared/theme/layout';
 import { Text } from '../../components/base/Text';
 import { TextField } from '../../components/base/TextField';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { SourceForm } from './useSourceForm';
 
 const PORT_FIELD_WIDTH = 88;
@@ -23,6 +24,7 @@ export function EndpointFields({ form, target }: EndpointFieldsProps): ReactElem
   const host = useController({ control: form.control, name: isProxy ? 'proxyHost' : 'host' });
   const port = useController({ control: form.control, name: isProxy ? 'proxyPort' : 'port' });
   const errorMessages = [host, port].flatMap(({ fieldState }) => fieldState.error?.message ?? []);
+  useAnnouncement(errorMessages.join(' ') || null);
 
   return (
     <View style={styles.group}>
@@ -55,7 +57,7 @@ export function EndpointFields({ form, target }: EndpointFieldsProps): ReactElem
         </Text>
       )}
       {errorMessages.map(message => (
-        <Text key={message} variant="caption" tone="high" accessibilityRole="alert">
+        <Text key={message} variant="caption" tone="high">
           {message}
         </Text>
       ))}

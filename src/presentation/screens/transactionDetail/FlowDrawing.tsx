@@ -1,4 +1,3 @@
-import { area, curveBumpX } from 'd3-shape';
 import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
@@ -17,10 +16,11 @@ import { Text } from '../../components/base/Text';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { useTheme } from '../../hooks/useTheme';
 
-const DRAWING_HEIGHT = 104;
+const DRAWING_HEIGHT = 88;
 /** Separates the two sides: a transaction does not say which input pays which output. */
 const JUNCTION_GAP = 3;
-const EDGE_OPACITY = 0.55;
+const MAX_CHEVRON_DEPTH = 12;
+const EDGE_OPACITY = 0.7;
 
 const BAND_NAMES: readonly (readonly [FlowBand['kind'], string])[] = [
   ['mine', 'This wallet'],
@@ -61,7 +61,9 @@ export function FlowDrawing({
   };
   const bands = [
     ...layout.inputs.map(band => drawBand(band, 0, (width - JUNCTION_GAP) / 2)),
-    ...layout.outputs.map(band => drawBand(band, width, (width + JUNCTION_GAP) / 2)),
+    ...layout.outputs.map(band =>
+      drawBand(band, width - MAX_CHEVRON_DEPTH, (width + JUNCTION_GAP) / 2),
+    ),
   ];
   const legend = BAND_NAMES.filter(([kind]) => bands.some(band => band.kind === kind)).map(
     ([kind, name]) => ({ kind, name, ...fills[kind] }),
@@ -114,23 +116,25 @@ export function FlowDrawing({
   );
 }
 
+/** The outer end is a chevron that points right: a notch on an input, a tip on an output. */
 function drawBand(
   { kind, thickness, edgeY, junctionY }: FlowBand,
   edgeX: number,
   junctionX: number,
 ): { kind: FlowBand['kind']; path: string } {
-  const createPath = area()
-    .y0(([, y]) => y + thickness)
-    .y1(([, y]) => y)
-    .curve(curveBumpX);
-  return {
-    kind,
-    path:
-      createPath([
-        [edgeX, edgeY],
-        [junctionX, junctionY],
-      ]) ?? '',
-  };
+  const controlX = (edgeX + junctionX) / 2;
+  const edgeBottom = edgeY + thickness;
+  const junctionBottom = junctionY + thickness;
+  const chevronDepth = Math.min(thickness / 2, MAX_CHEVRON_DEPTH);
+  const commands = [
+    `M ${edgeX} ${edgeY}`,
+    `C ${controlX} ${edgeY} ${controlX} ${junctionY} ${junctionX} ${junctionY}`,
+    `V ${junctionBottom}`,
+    `C ${controlX} ${junctionBottom} ${controlX} ${edgeBottom} ${edgeX} ${edgeBottom}`,
+    `L ${edgeX + chevronDepth} ${edgeY + thickness / 2}`,
+    'Z',
+  ];
+  return { kind, path: commands.join(' ') };
 }
 
 function describeSide(entries: readonly FlowEntry[], name: string): string {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { UtxoDetail } from '../../../core/application/ports/utxoQueries';
 import { Notice } from '../../components/base/Notice';
-import { UTXO_FLAG_ICONS } from '../../components/UtxoRow';
+import { FINDING_KIND_TEXTS } from '../../text/findingTexts';
 import { describeImmaturity } from '../../text/transactionTexts';
 
 export function UtxoNotices({ utxo }: { readonly utxo: UtxoDetail }): ReactElement {
@@ -34,7 +34,7 @@ export function UtxoNotices({ utxo }: { readonly utxo: UtxoDetail }): ReactEleme
       {utxo.isReused && (
         <Notice
           tone="warn"
-          icon={UTXO_FLAG_ICONS.reused}
+          icon={FINDING_KIND_TEXTS.address_reuse.icon}
           title="On a reused address"
           message="Anyone can link this UTXO to the other payments that its address received."
         />

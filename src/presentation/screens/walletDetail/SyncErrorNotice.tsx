@@ -43,7 +43,7 @@ export function SyncErrorNotice({ wallet }: { readonly wallet: Wallet }): ReactE
     },
     choose_server: { label: 'Choose a server', onPress: openSourceSettings },
     review_certificate: { label: 'Review certificate', onPress: openSourceSettings },
-    open_source: { label: 'Source settings', onPress: openSourceSettings },
+    open_source: { label: 'Blockchain source', onPress: openSourceSettings },
   };
 
   return (

@@ -31,7 +31,11 @@ export function SyncProgressCard({ walletId }: { readonly walletId: string }): R
         />
         <CountLine
           label="Transactions fetched"
-          value={formatRatio(progress.fetchedTransactionCount, progress.totalTransactionCount)}
+          value={
+            progress.totalTransactionCount === 0
+              ? 'None yet'
+              : formatRatio(progress.fetchedTransactionCount, progress.totalTransactionCount)
+          }
         />
       </View>
     </Card>

@@ -5,19 +5,23 @@ import type { UtxoTile } from '../../../core/domain/charts/utxoMap';
 import type { Network } from '../../../core/domain/descriptor/types';
 import { formatCompactAmount } from '../../../shared/format/compactAmount';
 import { formatCount, formatInteger } from '../../../shared/format/number';
-import { applyOpacity, BRAND_AMBER, type Tone } from '../../../shared/theme/colors';
+import { applyOpacity, BRAND_AMBER } from '../../../shared/theme/colors';
 import { Icon } from '../../components/base/Icon';
 import { Text } from '../../components/base/Text';
 import { Touchable } from '../../components/base/Touchable';
-import { UTXO_FLAG_ICONS } from '../../components/UtxoRow';
 import { useAmountFormatter } from '../../hooks/useAmountFormatter';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useTheme } from '../../hooks/useTheme';
+import { FINDING_KIND_TEXTS } from '../../text/findingTexts';
+import { FoldedTileTexture } from './FoldedTileTexture';
 
 const PADDING = 6;
 const CHARACTER_WIDTH = 7;
 const LINE_HEIGHT = 16;
-const FILL_OPACITY = 0.15;
+const FILL_OPACITY = 0.18;
+const FOLDED_FILL_OPACITY = 0.08;
+/** A narrower tile has no second line for its share of the total, which would crowd the map. */
+const MINIMUM_SHARE_WIDTH = 80;
 
 type Tile = UtxoTile<UtxoListItem>;
 
@@ -33,24 +37,26 @@ export function UtxoMapTile({ tile, totalSats, network, onPress }: UtxoMapTilePr
   const { unit } = usePreferences();
   const { formatAmount } = useAmountFormatter();
   const { x, y, width, height, utxo, valueSats, reusedCount, dustCount } = tile;
-  const tone = selectTone(tile);
-  const fill = applyOpacity(tone === 'accent' ? BRAND_AMBER : tones[tone], FILL_OPACITY);
+  const isFlagged = utxo !== null && (utxo.isReused || utxo.isDust);
+  const tone = isFlagged ? 'warn' : 'accent';
+  const fill = applyOpacity(BRAND_AMBER, utxo ? FILL_OPACITY : FOLDED_FILL_OPACITY);
 
   const amounts = [
     formatAmount(valueSats, network, { showsUnit: false }),
     formatCompactAmount(valueSats, unit),
   ];
   const share = formatShare(valueSats, totalSats);
+  const shares = width >= MINIMUM_SHARE_WIDTH ? [share] : [];
   const foldedCounts = [
     formatCount(tile.utxoCount, 'smaller UTXO'),
     `+${formatInteger(tile.utxoCount)}`,
   ];
   const lines = selectFittingLines(
-    utxo ? [amounts, [share]] : [foldedCounts, [`${amounts[0]} · ${share}`, share]],
+    utxo ? [[...amounts, share], shares] : [foldedCounts, [`${amounts[0]} · ${share}`, ...shares]],
     tile,
   );
   // The icons mark the flags. The outline makes a flagged tile easier to find.
-  const borderColor = utxo?.isReused || utxo?.isDust ? tones[tone] : 'transparent';
+  const borderColor = isFlagged ? tones.warn : 'transparent';
 
   return (
     <Touchable
@@ -58,6 +64,9 @@ export function UtxoMapTile({ tile, totalSats, network, onPress }: UtxoMapTilePr
       onPress={onPress}
       style={[styles.tile, { left: x, top: y, width, height, backgroundColor: fill, borderColor }]}
     >
+      {utxo === null && (
+        <FoldedTileTexture tile={tile} textHeight={lines.length * LINE_HEIGHT + PADDING} />
+      )}
       {lines.map((line, lineIndex) => (
         // The tile's size is fixed. The list below has the same values at the user's text size.
         <Text
@@ -71,21 +80,15 @@ export function UtxoMapTile({ tile, totalSats, network, onPress }: UtxoMapTilePr
         </Text>
       ))}
       <View style={styles.flags}>
-        {reusedCount > 0 && <Icon name={UTXO_FLAG_ICONS.reused} size={13} tone="warn" />}
-        {dustCount > 0 && <Icon name={UTXO_FLAG_ICONS.dust} size={13} tone="high" />}
+        {reusedCount > 0 && (
+          <Icon name={FINDING_KIND_TEXTS.address_reuse.icon} size={13} tone="warn" />
+        )}
+        {dustCount > 0 && (
+          <Icon name={FINDING_KIND_TEXTS.dust_received.icon} size={13} tone="warn" />
+        )}
       </View>
     </Touchable>
   );
-}
-
-function selectTone({ utxo }: Tile): Tone {
-  if (utxo === null) {
-    return 'secondary';
-  }
-  if (utxo.isDust) {
-    return 'high';
-  }
-  return utxo.isReused ? 'warn' : 'accent';
 }
 
 function formatShare(valueSats: number, totalSats: number): string {

@@ -5,7 +5,7 @@ import { OfflineBanner } from '../../components/base/OfflineBanner';
 import { Screen } from '../../components/base/Screen';
 import { SegmentedControl, type SegmentOption } from '../../components/base/SegmentedControl';
 import { SkeletonRows } from '../../components/base/SkeletonRows';
-import { CardListScreen } from '../../components/CardListScreen';
+import { PagedListScreen } from '../../components/PagedListScreen';
 import { WalletMenu } from '../../components/WalletMenu';
 import { useServices } from '../../hooks/useServices';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
@@ -53,7 +53,7 @@ function WalletDetail({ wallet }: { readonly wallet: Wallet }): ReactElement {
   const hasSynced = wallet.lastSyncAt !== null;
 
   return (
-    <CardListScreen
+    <PagedListScreen
       title={wallet.label}
       headerActions={<WalletMenu wallet={wallet} />}
       refreshControl={refreshControl}
@@ -79,6 +79,6 @@ function WalletDetail({ wallet }: { readonly wallet: Wallet }): ReactElement {
         onChange={setTabName}
       />
       {hasSynced && controls}
-    </CardListScreen>
+    </PagedListScreen>
   );
 }

@@ -12,7 +12,7 @@ import { Button } from '../../components/base/Button';
 import { EmptyState } from '../../components/base/EmptyState';
 import { IconButton } from '../../components/base/IconButton';
 import type { SegmentOption } from '../../components/base/SegmentedControl';
-import type { CardRow } from '../../components/CardListScreen';
+import type { CardRow } from '../../components/PagedListScreen';
 import { EmptyHistoryHelp } from '../../components/EmptyHistoryHelp';
 import { TransactionRow } from '../../components/TransactionRow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';

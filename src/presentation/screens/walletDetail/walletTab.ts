@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { CardList } from '../../components/CardListScreen';
+import type { CardList } from '../../components/PagedListScreen';
 
 /** The tabs share the screen's one list, so each supplies rows and not a list of its own. */
 export interface WalletTab extends CardList {
