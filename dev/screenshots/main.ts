@@ -16,6 +16,7 @@ import { SessionFactory } from './harness/SessionFactory';
 const OUTPUT_DIRECTORY = join(__dirname, '../../screenshots');
 const CONCURRENT_PAGE_COUNT = 2;
 const MAX_PROBLEM_LENGTH = 700;
+const MAIN_LAYOUT_NAMES: readonly string[] = ['regular', 'small', 'large-text'];
 
 interface Capture {
   readonly scene: Scene;
@@ -35,7 +36,7 @@ function listCaptures(namePrefixes: string, onlyLayoutName: string | undefined):
     .flatMap(scene => layoutNames.map(layoutName => ({ scene, layoutName })))
     .filter(({ scene, layoutName }) =>
       onlyLayoutName === undefined
-        ? scene.isMain || layoutName === 'regular'
+        ? (scene.isMain ? MAIN_LAYOUT_NAMES : ['regular']).includes(layoutName)
         : layoutName === onlyLayoutName,
     );
 }

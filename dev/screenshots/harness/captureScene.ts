@@ -13,6 +13,7 @@ const IGNORED_CONSOLE_ERRORS = /BackHandler is not supported|Accessing element\.
 export const LAYOUTS = {
   regular: { width: 390, height: 844, fontScale: 1 },
   small: { width: 320, height: 568, fontScale: 1 },
+  wide: { width: 430, height: 932, fontScale: 1 },
   'large-text': { width: 390, height: 844, fontScale: 2 },
 };
 

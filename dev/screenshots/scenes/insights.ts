@@ -1,11 +1,11 @@
 import { BIP84_RECEIVE_ADDRESSES } from '../../fakes/sampleKeys';
 import { SampleWallet } from '../../fakes/SampleWallet';
+import { TEST_VECTOR_PHRASE } from '../../fakes/secretVectors';
 import { SAMPLE_WALLETS } from '../../preview/session/sampleHistory';
 import { addLargestWallet, addWalletWithUtxos } from '../harness/edgeCaseWallets';
 import type { PhoneDriver } from '../harness/PhoneDriver';
 import type { Scene, SetupContext } from '../harness/Scene';
 
-const PHRASE = `${'abandon '.repeat(11)}about`;
 const [FOREIGN_ADDRESS] = BIP84_RECEIVE_ADDRESSES;
 const { savings } = SAMPLE_WALLETS;
 
@@ -110,6 +110,13 @@ const privacyScenes: Scene[] = [
     runSteps: phone => phone.tap('Privacy review'),
   },
   {
+    name: 'insights-privacy-no-wallets',
+    startingState: 'no_wallets',
+    setUp: saveDirectSource,
+    runSteps: phone => phone.tap('Privacy review'),
+  },
+  { name: 'insights-privacy-own-server', runSteps: phone => phone.tap('Privacy review') },
+  {
     name: 'insights-privacy-group',
     startingState: 'no_wallets',
     isMain: true,
@@ -135,7 +142,7 @@ const noteScenes: Scene[] = [
       await phone.tap('Cancel');
       await phone.capturePictures('discard');
       await phone.tap('Keep editing');
-      await phone.fillField('Note', PHRASE);
+      await phone.fillField('Note', TEST_VECTOR_PHRASE);
     },
   },
 ];
@@ -212,7 +219,10 @@ const searchScenes: Scene[] = [
     name: 'insights-search-no-matches',
     runSteps: phone => searchText(phone, FOREIGN_ADDRESS, /No matches/),
   },
-  { name: 'insights-search-secret', runSteps: phone => searchText(phone, PHRASE, /secret key/) },
+  {
+    name: 'insights-search-secret',
+    runSteps: phone => searchText(phone, TEST_VECTOR_PHRASE, /secret key/),
+  },
 ];
 
 const lookupScenes: Scene[] = [

@@ -1,5 +1,6 @@
 import type { SourceConfig } from '../../../src/core/domain/source/types';
 import { CHANGED_CERTIFICATE } from '../../fakes/certificates';
+import { TEST_VECTOR_PHRASE } from '../../fakes/secretVectors';
 import {
   OWN_SOURCE,
   PROXY_ENDPOINT,
@@ -125,7 +126,7 @@ export const scenes: Scene[] = [
       await phone.setClipboardText('https://umbrel.local/apps');
       await phone.tap('Paste');
       await phone.capturePictures('invalid');
-      await phone.fillField(/^Host$/, `${'abandon '.repeat(11)}about`);
+      await phone.fillField(/^Host$/, TEST_VECTOR_PHRASE);
       await phone.capturePictures('secret');
       await phone.fillField(/^Host$/, `${ONION_HOST}:50001:t`);
     },

@@ -173,7 +173,6 @@ const transactionScenes: Scene[] = [
   { name: 'transaction-sent', isMain: true, runSteps: tapAfterSync('Spending', 'Bicycle') },
   {
     name: 'transaction-transfer',
-    height: 1_200,
     runSteps: phone => openNotedTransaction(phone, 'Moved to cold storage'),
   },
   {
