@@ -35,7 +35,7 @@ function startHandshake(handshakeSignal = signal) {
   return { socket, listener, connecting };
 }
 
-async function connect() {
+async function connectSource() {
   const { socket, listener, connecting } = startHandshake();
   await flushMicrotasks();
   socket.receive({ id: 0, result: ['ElectrumX 1.18.0', '1.4.2'] });
@@ -45,7 +45,7 @@ async function connect() {
   socket.requests = [];
 
   /** Delivers `messages` in one read. One without `method` answers the last request. */
-  async function respond(...messages: object[]) {
+  async function sendResponse(...messages: object[]) {
     await flushMicrotasks();
     const { id } = socket.requests.at(-1);
     socket.receive(
@@ -53,13 +53,16 @@ async function connect() {
     );
   }
   const onChange = jest.fn();
-  const subscribe = () => source.subscribeScriptHash(SCRIPT_HASH, onChange, signal);
-  return { socket, listener, source, respond, onChange, subscribe };
+  const subscribeAddress = () => source.subscribeScriptHash(SCRIPT_HASH, onChange, signal);
+  return { socket, listener, source, sendResponse, onChange, subscribeAddress };
 }
 
 async function connectAndSubscribe() {
-  const connection = await connect();
-  await Promise.all([connection.subscribe(), connection.respond({ result: OLD_STATUS })]);
+  const connection = await connectSource();
+  await Promise.all([
+    connection.subscribeAddress(),
+    connection.sendResponse({ result: OLD_STATUS }),
+  ]);
   connection.socket.requests = [];
   return connection;
 }
@@ -93,7 +96,7 @@ describe('handshake', () => {
   });
 
   it('exposes the genesis hash and the tip without calling the listener', async () => {
-    const { source, listener } = await connect();
+    const { source, listener } = await connectSource();
 
     expect(source).toMatchObject({ genesisHash: GENESIS_HASH, latestTip: { height: 800_010 } });
     expect(listener.onTipChange).not.toHaveBeenCalled();
@@ -126,10 +129,10 @@ describe('handshake', () => {
 
 describe('results', () => {
   it('returns mempool heights 0 and -1 unchanged', async () => {
-    const { source, respond } = await connect();
+    const { source, sendResponse } = await connectSource();
     const history = source.getHistory(SCRIPT_HASH, signal);
 
-    await respond({ result: [0, -1].map(height => ({ tx_hash: TXID, height, fee: 200 })) });
+    await sendResponse({ result: [0, -1].map(height => ({ tx_hash: TXID, height, fee: 200 })) });
 
     expect(await history).toEqual([
       { txid: TXID, height: 0 },
@@ -138,10 +141,10 @@ describe('results', () => {
   });
 
   it('returns unspent outputs', async () => {
-    const { source, respond } = await connect();
+    const { source, sendResponse } = await connectSource();
     const outputs = source.listUnspent(SCRIPT_HASH, signal);
 
-    await respond({ result: [{ tx_hash: TXID, tx_pos: 1, height: 5, value: 546 }] });
+    await sendResponse({ result: [{ tx_hash: TXID, tx_pos: 1, height: 5, value: 546 }] });
 
     expect(await outputs).toEqual([{ txid: TXID, vout: 1, valueSats: 546 }]);
   });
@@ -159,19 +162,19 @@ describe('results', () => {
     ['getTx', { hex: '00' }],
     ['getBlockHeader', '00'.repeat(79)],
   ])('rejects %s with response_malformed when the result is %j', async (methodName, result) => {
-    const { source, respond } = await connect();
+    const { source, sendResponse } = await connectSource();
     const call = source[methodName](TXID, signal);
 
-    await respond({ result });
+    await sendResponse({ result });
 
     await expect(call).rejects.toMatchObject({ code: 'response_malformed' });
   });
 
   it('does not read a missing result as an unused address', async () => {
-    const { subscribe, respond } = await connect();
-    const status = subscribe();
+    const { subscribeAddress, sendResponse } = await connectSource();
+    const status = subscribeAddress();
 
-    await respond({});
+    await sendResponse({});
 
     await expect(status).rejects.toMatchObject({ code: 'response_malformed' });
   });
@@ -179,7 +182,7 @@ describe('results', () => {
 
 describe('tip', () => {
   it('follows a notification, also to another block at the same height', async () => {
-    const { socket, source, listener } = await connect();
+    const { socket, source, listener } = await connectSource();
     const previousHash = source.latestTip.hash;
 
     socket.receive(notifyTip({ ...NEXT_TIP, height: TIP.height }));
@@ -189,7 +192,7 @@ describe('tip', () => {
   });
 
   it('ignores a repeated notification', async () => {
-    const { socket, listener } = await connect();
+    const { socket, listener } = await connectSource();
 
     socket.receive(notifyTip(TIP));
 
@@ -200,9 +203,9 @@ describe('tip', () => {
     ['before', [notifyTip(NEXT_TIP), { result: TIP }]],
     ['after', [{ result: TIP }, notifyTip(NEXT_TIP)]],
   ])('keeps a later block that is notified just %s the response', async (_, messages) => {
-    const { source, respond } = await connect();
+    const { source, sendResponse } = await connectSource();
 
-    await Promise.all([source.getTip(signal), respond(...messages)]);
+    await Promise.all([source.getTip(signal), sendResponse(...messages)]);
 
     expect(source.latestTip.height).toBe(800_011);
   });
@@ -210,38 +213,38 @@ describe('tip', () => {
 
 describe('subscriptions', () => {
   it('answers a subscribed script hash without a request', async () => {
-    const { socket, subscribe } = await connectAndSubscribe();
+    const { socket, subscribeAddress } = await connectAndSubscribe();
 
-    expect(await subscribe()).toBe(OLD_STATUS);
+    expect(await subscribeAddress()).toBe(OLD_STATUS);
     expect(socket.requests).toEqual([]);
   });
 
   it('shares one request between concurrent calls', async () => {
-    const { socket, subscribe, respond } = await connect();
-    const statuses = Promise.all([subscribe(), subscribe()]);
+    const { socket, subscribeAddress, sendResponse } = await connectSource();
+    const statuses = Promise.all([subscribeAddress(), subscribeAddress()]);
 
-    await respond({ result: null });
+    await sendResponse({ result: null });
 
     expect(await statuses).toEqual([null, null]);
     expect(socket.requests).toHaveLength(1);
   });
 
   it('answers the second caller when the first aborts a shared request', async () => {
-    const { source, subscribe, respond } = await connect();
+    const { source, subscribeAddress, sendResponse } = await connectSource();
     const controller = new AbortController();
     const abortedStatus = source.subscribeScriptHash(SCRIPT_HASH, jest.fn(), controller.signal);
-    const status = subscribe();
+    const status = subscribeAddress();
 
     controller.abort();
     await expect(abortedStatus).rejects.toMatchObject({ code: 'cancelled' });
-    await respond({ result: OLD_STATUS });
+    await sendResponse({ result: OLD_STATUS });
 
     expect(await status).toBe(OLD_STATUS);
   });
 
   it('calls a twice-registered onChange once per changed status', async () => {
-    const { socket, subscribe, onChange } = await connectAndSubscribe();
-    await subscribe();
+    const { socket, subscribeAddress, onChange } = await connectAndSubscribe();
+    await subscribeAddress();
 
     socket.receive(notifyStatus(NEW_STATUS), notifyStatus(NEW_STATUS));
 
@@ -249,32 +252,38 @@ describe('subscriptions', () => {
   });
 
   it('caches a notification that follows the response in the same read', async () => {
-    const { socket, subscribe, respond } = await connect();
+    const { socket, subscribeAddress, sendResponse } = await connectSource();
 
-    await Promise.all([subscribe(), respond({ result: OLD_STATUS }, notifyStatus(NEW_STATUS))]);
+    await Promise.all([
+      subscribeAddress(),
+      sendResponse({ result: OLD_STATUS }, notifyStatus(NEW_STATUS)),
+    ]);
 
-    expect(await subscribe()).toBe(NEW_STATUS);
+    expect(await subscribeAddress()).toBe(NEW_STATUS);
     expect(socket.requests).toHaveLength(1);
   });
 
   it('asks the server again when a different notification overtook the response', async () => {
-    const { subscribe, respond, onChange } = await connect();
-    await Promise.all([subscribe(), respond(notifyStatus(NEW_STATUS), { result: OLD_STATUS })]);
+    const { subscribeAddress, sendResponse, onChange } = await connectSource();
+    await Promise.all([
+      subscribeAddress(),
+      sendResponse(notifyStatus(NEW_STATUS), { result: OLD_STATUS }),
+    ]);
     expect(onChange).toHaveBeenCalled();
 
-    const status = subscribe();
-    await respond({ result: NEW_STATUS });
+    const status = subscribeAddress();
+    await sendResponse({ result: NEW_STATUS });
 
     expect(await status).toBe(NEW_STATUS);
   });
 
   it('asks the server again after clearStatusCache, and tells the other listeners', async () => {
-    const { source, respond, onChange } = await connectAndSubscribe();
+    const { source, sendResponse, onChange } = await connectAndSubscribe();
     const requesterOnChange = jest.fn();
 
     source.clearStatusCache();
     const status = source.subscribeScriptHash(SCRIPT_HASH, requesterOnChange, signal);
-    await respond({ result: NEW_STATUS });
+    await sendResponse({ result: NEW_STATUS });
 
     expect(await status).toBe(NEW_STATUS);
     expect(onChange).toHaveBeenCalledTimes(1);
@@ -282,14 +291,14 @@ describe('subscriptions', () => {
   });
 
   it('writes no queued or later subscription after the first refusal', async () => {
-    const { socket, source, respond } = await connect();
+    const { socket, source, sendResponse } = await connectSource();
     const subscribeAtIndex = (index: number) =>
       source
         .subscribeScriptHash(String(index).padStart(64, '0'), jest.fn(), signal)
         .catch(error => error.code);
     const outcomes = Array.from({ length: 600 }, (_, index) => subscribeAtIndex(index));
 
-    await respond({ error: REFUSAL });
+    await sendResponse({ error: REFUSAL });
 
     expect(await outcomes[599]).toBe('subscription_refused');
     expect(await subscribeAtIndex(600)).toBe('subscription_refused');
@@ -297,20 +306,20 @@ describe('subscriptions', () => {
   });
 
   it('keeps accepted subscriptions after a refusal', async () => {
-    const { source, subscribe, respond } = await connectAndSubscribe();
+    const { source, subscribeAddress, sendResponse } = await connectAndSubscribe();
     const refusedStatus = source.subscribeScriptHash(OTHER_SCRIPT_HASH, jest.fn(), signal);
-    await respond({ error: REFUSAL });
+    await sendResponse({ error: REFUSAL });
     await expect(refusedStatus).rejects.toMatchObject({ code: 'subscription_refused' });
 
-    expect(await subscribe()).toBe(OLD_STATUS);
+    expect(await subscribeAddress()).toBe(OLD_STATUS);
   });
 
   it('returns no cached status once the connection is lost', async () => {
-    const { socket, subscribe } = await connectAndSubscribe();
+    const { socket, subscribeAddress } = await connectAndSubscribe();
 
     socket.closeFromPeer();
 
-    await expect(subscribe()).rejects.toMatchObject({ code: 'connection_closed' });
+    await expect(subscribeAddress()).rejects.toMatchObject({ code: 'connection_closed' });
   });
 
   it('reports the connection as lost on a malformed notification', async () => {
@@ -324,17 +333,17 @@ describe('subscriptions', () => {
 
 describe('keep-alive', () => {
   it('pings an idle connection again after an error response', async () => {
-    const { socket, respond } = await connect();
+    const { socket, sendResponse } = await connectSource();
 
     await jest.advanceTimersByTimeAsync(IDLE_INTERVAL_MS);
-    await respond({ error: { code: -32603, message: 'unavailable index' } });
+    await sendResponse({ error: { code: -32603, message: 'unavailable index' } });
     await jest.advanceTimersByTimeAsync(IDLE_INTERVAL_MS);
 
     expect(socket.requests.map(request => request.method)).toEqual(['server.ping', 'server.ping']);
   });
 
   it('reports the connection as lost when a ping gets no response', async () => {
-    const { listener } = await connect();
+    const { listener } = await connectSource();
 
     await jest.advanceTimersByTimeAsync(IDLE_INTERVAL_MS + 15_000);
 
@@ -342,7 +351,7 @@ describe('keep-alive', () => {
   });
 
   it('leaves no timer after close', async () => {
-    const { source } = await connect();
+    const { source } = await connectSource();
 
     source.close();
 

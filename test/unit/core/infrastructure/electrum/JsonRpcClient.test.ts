@@ -15,13 +15,13 @@ function createClient() {
     new RequestWindow(),
   );
   /** Resolves with the result, or with `{ errorCode }`. */
-  const call = (method = 'get', signal?: AbortSignal) =>
+  const callMethod = (method = 'get', signal?: AbortSignal) =>
     client
       .call({ method, params: [], readResult: result => result }, signal)
       .catch(error => ({ errorCode: error.code }));
-  const callMany = (count: number, signal?: AbortSignal) =>
-    Promise.all(Array.from({ length: count }, () => call('get', signal)));
-  return { socket, listener, client, call, callMany };
+  const sendCalls = (count: number, signal?: AbortSignal) =>
+    Promise.all(Array.from({ length: count }, () => callMethod('get', signal)));
+  return { socket, listener, client, callMethod, sendCalls };
 }
 
 /** Advances fake time in steps until `promise` settles. */
@@ -77,10 +77,10 @@ afterEach(() => jest.useRealTimers());
 
 describe('writing', () => {
   it('writes the calls of one tick as single requests in one socket write', async () => {
-    const { socket, call } = createClient();
+    const { socket, callMethod } = createClient();
 
-    void call('first');
-    void call('second');
+    void callMethod('first');
+    void callMethod('second');
     await flushMicrotasks();
 
     expect(socket.writes.map(String)).toEqual([
@@ -90,8 +90,8 @@ describe('writing', () => {
   });
 
   it('keeps at most 500 requests in flight', async () => {
-    const { socket, callMany } = createClient();
-    void callMany(600);
+    const { socket, sendCalls } = createClient();
+    void sendCalls(600);
     await flushMicrotasks();
 
     socket.receive({ id: 3, result: null });
@@ -101,11 +101,11 @@ describe('writing', () => {
   });
 
   it('writes a subscription before requests that were queued earlier', async () => {
-    const { socket, call, callMany } = createClient();
-    void callMany(600);
+    const { socket, callMethod, sendCalls } = createClient();
+    void sendCalls(600);
     await flushMicrotasks();
 
-    void call('blockchain.scripthash.subscribe');
+    void callMethod('blockchain.scripthash.subscribe');
     socket.receive({ id: 0, result: null });
     await flushMicrotasks();
 
@@ -113,12 +113,12 @@ describe('writing', () => {
   });
 
   it('answers 50,000 queued calls in order, with one timer and one abort listener', async () => {
-    const { socket, callMany } = createClient();
+    const { socket, sendCalls } = createClient();
     const { signal } = new AbortController();
     const addEventListener = jest.spyOn(signal, 'addEventListener');
     const timerCounts = new Set();
 
-    const results = callMany(50_000, signal);
+    const results = sendCalls(50_000, signal);
     for (let answeredCount = 0; answeredCount < 50_000; answeredCount += 500) {
       await flushMicrotasks();
       timerCounts.add(jest.getTimerCount());
@@ -133,8 +133,8 @@ describe('writing', () => {
 
 describe('reading', () => {
   it('matches out-of-order responses by id', async () => {
-    const { socket, callMany } = createClient();
-    const results = callMany(2);
+    const { socket, sendCalls } = createClient();
+    const results = sendCalls(2);
     await flushMicrotasks();
 
     socket.receive({ id: 1, result: 'second' }, { id: 0, result: 'first' });
@@ -143,8 +143,8 @@ describe('reading', () => {
   });
 
   it('reads a line that is split at every byte, also inside a character', async () => {
-    const { socket, call } = createClient();
-    const result = call();
+    const { socket, callMethod } = createClient();
+    const result = callMethod();
     await flushMicrotasks();
 
     Buffer.from('{"id":0,"result":"₿"}\n').forEach(byte => socket.receiveBytes(Buffer.of(byte)));
@@ -159,8 +159,8 @@ describe('reading', () => {
     ['a notification without params before it', '{"method":"x"}\n{"id":0,"result":7}\n'],
     ['a null error', '{"id":0,"result":7,"error":null}\n'],
   ])('reads a response with %s', async (_, text) => {
-    const { socket, call } = createClient();
-    const result = call();
+    const { socket, callMethod } = createClient();
+    const result = callMethod();
     await flushMicrotasks();
 
     socket.receiveBytes(text);
@@ -169,8 +169,8 @@ describe('reading', () => {
   });
 
   it('rejects only the call that an error names', async () => {
-    const { socket, callMany } = createClient();
-    const results = callMany(2);
+    const { socket, sendCalls } = createClient();
+    const results = sendCalls(2);
     await flushMicrotasks();
 
     socket.receive({ id: 0, error: 'Too many history entries' }, { id: 1, result: 'ok' });
@@ -190,8 +190,8 @@ describe('reading', () => {
     ['an unknown id', '{"id":99,"result":1}', 'response_malformed'],
     ['an empty object', '{}', 'response_malformed'],
   ])('fails the connection and every call on %s', async (_, line, errorCode) => {
-    const { socket, listener, callMany } = createClient();
-    const results = callMany(2);
+    const { socket, listener, sendCalls } = createClient();
+    const results = sendCalls(2);
     await flushMicrotasks();
 
     socket.receiveBytes(`${line}\n`);
@@ -202,8 +202,8 @@ describe('reading', () => {
   });
 
   it('reads a line of exactly 16 MiB', async () => {
-    const { socket, call } = createClient();
-    const result = call();
+    const { socket, callMethod } = createClient();
+    const result = callMethod();
     await flushMicrotasks();
 
     socket.receiveBytes(`${'{"id":0,"result":7}'.padEnd(16 * 1024 * 1024)}\n`);
@@ -212,8 +212,8 @@ describe('reading', () => {
   });
 
   it('fails as soon as an unterminated line exceeds 16 MiB', async () => {
-    const { socket, call } = createClient();
-    const result = call();
+    const { socket, callMethod } = createClient();
+    const result = callMethod();
     await flushMicrotasks();
 
     for (let chunkIndex = 0; chunkIndex <= 1024; chunkIndex++) {
@@ -226,8 +226,8 @@ describe('reading', () => {
 
 describe('timeout', () => {
   it('closes the connection and reports it as lost after 15 s without a response', async () => {
-    const { socket, listener, call } = createClient();
-    const result = call();
+    const { socket, listener, callMethod } = createClient();
+    const result = callMethod();
 
     await jest.advanceTimersByTimeAsync(14_999);
     expect(socket.isClosed).toBe(false);
@@ -239,8 +239,8 @@ describe('timeout', () => {
   });
 
   it('restarts when an earlier call is answered', async () => {
-    const { socket, callMany } = createClient();
-    const results = callMany(3);
+    const { socket, sendCalls } = createClient();
+    const results = sendCalls(3);
 
     for (const id of [0, 1, 2]) {
       await jest.advanceTimersByTimeAsync(14_000);
@@ -251,11 +251,11 @@ describe('timeout', () => {
   });
 
   it('does not restart for a later call, its response or a notification', async () => {
-    const { socket, call } = createClient();
-    const result = call();
+    const { socket, callMethod } = createClient();
+    const result = callMethod();
     await jest.advanceTimersByTimeAsync(14_000);
 
-    void call();
+    void callMethod();
     await flushMicrotasks();
     socket.receive({ id: 1, result: 1 }, { method: 'notify', params: [] });
     await jest.advanceTimersByTimeAsync(1000);
@@ -264,8 +264,8 @@ describe('timeout', () => {
   });
 
   it('calls onIdle only after the idle interval with nothing in flight', async () => {
-    const { socket, listener, call } = createClient();
-    void call();
+    const { socket, listener, callMethod } = createClient();
+    void callMethod();
     await jest.advanceTimersByTimeAsync(10_000);
     socket.receive({ id: 0, result: null });
 
@@ -279,20 +279,20 @@ describe('timeout', () => {
 
 describe('window', () => {
   it.each([600, 5000])('stays at 500 with a steady round trip of %i ms', async roundTripMs => {
-    const { socket, callMany } = createClient();
+    const { socket, sendCalls } = createClient();
     socket.onRequest = ({ id }) => setTimeout(() => socket.receive({ id, result: 1 }), roundTripMs);
 
-    await runUntilSettled(callMany(3000), roundTripMs);
+    await runUntilSettled(sendCalls(3000), roundTripMs);
 
     const lineCounts = socket.writes.map(bytes => String(bytes).split('\n').length - 1);
     expect(lineCounts).toEqual([500, 500, 500, 500, 500, 500]);
   });
 
   it('finishes 10,000 calls under the cost limits of ElectrumX with no failure', async () => {
-    const { socket, callMany } = createClient();
+    const { socket, sendCalls } = createClient();
     serveWithElectrumXCostLimits(socket);
 
-    const results = await runUntilSettled(callMany(10_000), 1000);
+    const results = await runUntilSettled(sendCalls(10_000), 1000);
 
     expect(new Set(results)).toEqual(new Set(['ok']));
   });
@@ -300,11 +300,11 @@ describe('window', () => {
 
 describe('cancellation', () => {
   it('never writes a call that is aborted while queued', async () => {
-    const { socket, call } = createClient();
+    const { socket, callMethod } = createClient();
     const controller = new AbortController();
 
-    const result = call('aborted', controller.signal);
-    void call('kept');
+    const result = callMethod('aborted', controller.signal);
+    void callMethod('kept');
     controller.abort();
 
     expect(await result).toEqual({ errorCode: 'cancelled' });
@@ -312,9 +312,9 @@ describe('cancellation', () => {
   });
 
   it('rejects an aborted call in flight at once, and accepts its late response', async () => {
-    const { socket, call } = createClient();
+    const { socket, callMethod } = createClient();
     const controller = new AbortController();
-    const result = call('get', controller.signal);
+    const result = callMethod('get', controller.signal);
     await flushMicrotasks();
 
     controller.abort();
@@ -325,8 +325,8 @@ describe('cancellation', () => {
   });
 
   it('cancels written and queued calls on close, and leaves no timer', async () => {
-    const { listener, client, callMany } = createClient();
-    const results = callMany(600);
+    const { listener, client, sendCalls } = createClient();
+    const results = sendCalls(600);
     await flushMicrotasks();
 
     client.close();
@@ -337,14 +337,14 @@ describe('cancellation', () => {
   });
 
   it('rejects pending and later calls when the peer closes the socket', async () => {
-    const { socket, call } = createClient();
-    const pendingResult = call();
+    const { socket, callMethod } = createClient();
+    const pendingResult = callMethod();
     await flushMicrotasks();
 
     socket.closeFromPeer();
 
     expect(await pendingResult).toEqual({ errorCode: 'connection_closed' });
-    expect(await call()).toEqual({ errorCode: 'connection_closed' });
+    expect(await callMethod()).toEqual({ errorCode: 'connection_closed' });
     expect(jest.getTimerCount()).toBe(0);
   });
 });

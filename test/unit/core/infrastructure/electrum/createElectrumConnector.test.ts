@@ -14,7 +14,7 @@ const { signal } = new AbortController();
 function createRequestSender() {
   let socket: ScriptedSocket;
   const device = { connectSocket: async () => socket, getRandomBytes: randomBytes, clock: Date };
-  const connect = createElectrumConnector({ device } as any);
+  const connectSource = createElectrumConnector({ device } as any);
 
   return async (config, callCount = 600) => {
     socket = new ScriptedSocket(SOCKS_REPLIES);
@@ -23,7 +23,7 @@ function createRequestSender() {
         socket.receive({ id, result: HANDSHAKE_RESULTS[id] });
       }
     };
-    const source = await connect(config, { onTipChange() {}, onDisconnect() {} }, signal);
+    const source = await connectSource(config, { onTipChange() {}, onDisconnect() {} }, signal);
     void Promise.allSettled(Array.from({ length: callCount }, () => source.getTip(signal)));
     await flushMicrotasks();
     return { socket, requests: socket.requests.slice(HANDSHAKE_RESULTS.length) };
