@@ -6,7 +6,7 @@ import { createFakeDeviceServices } from '../fakes/createFakeDeviceServices';
 import { connectNodeSocket } from './connectNodeSocket';
 
 /** Public, so a database written with it is not confidential. */
-const DEVELOPMENT_KEY = '5a'.repeat(32);
+export const DEVELOPMENT_KEY = '5a'.repeat(32);
 
 /** Runs the app's services on Node, with real sockets and the development key. */
 export function openNodeServices(
