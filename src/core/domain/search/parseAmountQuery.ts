@@ -1,6 +1,18 @@
-const BTC_DECIMAL_COUNT = 8;
+/** The power of ten that turns an amount into sats. The display units of testnet start with "t". */
+const EXPONENTS_BY_UNIT = new Map<string, readonly number[]>([
+  ['', [0, 8]],
+  ...['₿', 'btc', 'tbtc', 'bitcoin'].map(unit => [unit, [8]] as const),
+  ...['sat', 'tsat', 'satoshi'].map(unit => [unit, [0]] as const),
+  ['mbtc', [5]],
+  ['bit', [2]],
+]);
+const EXPONENTS_BY_MULTIPLIER = new Map([
+  ['k', 3],
+  ['m', 6],
+]);
 
-const AMOUNT_PATTERN = /^[+\-−]?(₿)?([\d.,]+)(k)?(t?btc|bitcoins?|t?sats?|satoshis?)?$/;
+/** A sign, a unit, the number, a multiplier and a unit. */
+const AMOUNT_PATTERN = /^[+\-−–]?([a-z₿]*)([\d.,]+)(k|m(?!btc))?([a-z₿]*)$/;
 const INTEGER_PATTERN = /^(\d+|[1-9]\d{0,2}(,\d{3})+|[1-9]\d{0,2}(\.\d{3})+)$/;
 const DECIMAL_PATTERN = /^(\d*|[1-9]\d{0,2}(?:[.,]\d{3})+)[.,](\d*)$/;
 
@@ -14,23 +26,20 @@ interface DecimalDigits {
  * 2 BTC; a comma or a period is a group separator or the decimal separator. The sign is ignored.
  */
 export function parseAmountQuery(text: string): number[] {
-  const match = AMOUNT_PATTERN.exec(text.toLowerCase().replace(/[\s'’_]/g, ''));
-  if (!match) {
-    return [];
-  }
-  const [, btcSymbol, numberText = '', thousandsSuffix, unit = btcSymbol] = match;
-  const suffixExponent = thousandsSuffix ? 3 : 0;
-  const amountsSats = listUnitExponents(unit).flatMap(exponent =>
-    parseDecimalDigits(numberText).map(digits => scaleDigits(digits, exponent + suffixExponent)),
+  const compactText = text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s'’_]/g, '');
+  const [, leadingUnit = '', numberText = '', multiplier = '', trailingUnit = ''] =
+    AMOUNT_PATTERN.exec(compactText) ?? [];
+  const singularUnit = (leadingUnit + trailingUnit).replace(/(.)s$/, '$1');
+  const multiplierExponent = EXPONENTS_BY_MULTIPLIER.get(multiplier) ?? 0;
+  const amountsSats = (EXPONENTS_BY_UNIT.get(singularUnit) ?? []).flatMap(exponent =>
+    parseDecimalDigits(numberText).map(digits =>
+      scaleDigits(digits, exponent + multiplierExponent),
+    ),
   );
   return [...new Set(amountsSats)].filter(sats => Number.isSafeInteger(sats) && sats > 0);
-}
-
-function listUnitExponents(unit: string | undefined): number[] {
-  if (unit === undefined) {
-    return [0, BTC_DECIMAL_COUNT];
-  }
-  return unit.includes('sat') ? [0] : [BTC_DECIMAL_COUNT];
 }
 
 function parseDecimalDigits(numberText: string): DecimalDigits[] {

@@ -47,9 +47,15 @@ export function matchesNoteText(query: SearchQuery, noteText: string): boolean {
 }
 
 /**
- * Removes differences of case, spacing and Unicode composition. Upper case is used because lower
+ * Removes differences of case, spacing, accents and width. Upper case is used because lower
  * case depends on the position in a word (Greek sigma).
  */
 function foldText(text: string): string {
-  return text.normalize('NFC').toUpperCase().replace(/\s+/g, ' ').trim();
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC')
+    .toUpperCase()
+    .replace(/\s+/g, ' ')
+    .trim();
 }

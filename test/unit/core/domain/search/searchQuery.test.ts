@@ -1,3 +1,4 @@
+import { TEST_VECTOR_PHRASE } from '../../../../../dev/fakes/secretVectors';
 import { parseAmountQuery } from '../../../../../src/core/domain/search/parseAmountQuery';
 import {
   matchesNoteText,
@@ -21,6 +22,12 @@ describe('parseAmountQuery', () => {
     ['0.29 btc', [29_000_000]],
     ['1,000.5 BTC', [100_050_000_000]],
     ['1.5k sats', [1_500]],
+    ['1.5M sats', [1_500_000]],
+    ['2 mBTC', [200_000]],
+    ['100 bits', [10_000]],
+    ['BTC 0.01', [1_000_000]],
+    ['0,01 ₿', [1_000_000]],
+    ['–５０００ sats', [5_000]],
     ['2', [2, 200_000_000]],
     ['21,000,000.00 000 000 BTC', [2_100_000_000_000_000]],
   ])('reads %s as %j', (text, expectedSats) => {
@@ -64,7 +71,7 @@ describe('parseSearchQuery', () => {
   });
 
   it('rejects a recovery phrase', () => {
-    expect(() => parseSearchQuery(`${'abandon '.repeat(11)}about`)).toThrow(
+    expect(() => parseSearchQuery(TEST_VECTOR_PHRASE)).toThrow(
       expect.objectContaining({ code: 'secret_rejected' }),
     );
   });
@@ -75,6 +82,7 @@ describe('matchesNoteText', () => {
     ['café', 'CAFÉ Central', true],
     ['cafe\u0301', 'Café', true],
     ['ЗАРПЛАТА', 'зарплата за май', true],
+    ['credito', 'Crédito', true],
     ['strasse', 'Hauptstraße', true],
     ['rent  may', 'Rent\nMay', true],
     ['50%', '50% deposit', true],
