@@ -76,9 +76,28 @@ function buildColdcardSection(wallet: SampleWallet): object {
   };
 }
 
+function listSummaryLines(wallet: SampleWallet): string[] {
+  const path = listAccountKeys(wallet)[0]?.path;
+  return [
+    `${path} => ${wallet.bareKey}`,
+    `${path} => ${wallet.extendedKey}   ##SLIP-132##`,
+    ...[0, 1].map(index => `${path}/0/${index} => ${wallet.getAddress('receive', index)}`),
+  ];
+}
+
 const FINGERPRINT = '5E1F00D5';
 const MULTISIG_NAME = 'Family vault';
 const multisigKeys = listAccountKeys(multisig);
+const multisigSetupText = [
+  `# Coldcard Multisig setup file (created on ${FINGERPRINT})`,
+  '#',
+  `Name: ${MULTISIG_NAME}`,
+  'Policy: 2 of 3',
+  "Derivation: m/48'/0'/0'/2'",
+  'Format: P2WSH',
+  '',
+  ...multisigKeys.map(({ fingerprint, xpub }) => `${fingerprint.toUpperCase()}: ${xpub}`),
+].join('\n');
 
 /** Exports in each wallet's own layout, of keys whose private keys nobody has. */
 export const SAMPLE_EXPORTS = {
@@ -129,18 +148,46 @@ export const SAMPLE_EXPORTS = {
     wallets: [segwit, nested, legacy],
   },
   coldcardMultisig: {
-    text: [
-      `# Coldcard Multisig setup file (created on ${FINGERPRINT})`,
-      '#',
-      `Name: ${MULTISIG_NAME}`,
-      'Policy: 2 of 3',
-      "Derivation: m/48'/0'/0'/2'",
-      'Format: P2WSH',
-      '',
-      ...multisigKeys.map(({ fingerprint, xpub }) => `${fingerprint.toUpperCase()}: ${xpub}`),
-    ].join('\n'),
+    text: multisigSetupText,
     wallets: [multisig],
     name: MULTISIG_NAME,
+  },
+  coldcardSummary: {
+    text: [
+      '# Coldcard Wallet Summary File',
+      `## For wallet with master key fingerprint: ${FINGERPRINT}`,
+      new SampleWallet('Master').bareKey,
+      ...[nested, segwit].flatMap(listSummaryLines),
+      '# Your Multisig Wallets',
+      multisigSetupText,
+      '---',
+    ].join('\n'),
+    wallets: [segwit, nested, multisig],
+  },
+  passportForEnvoy: {
+    text: formatJson({
+      acct_name: 'Primary',
+      acct_num: 0,
+      bip84: { derivation: "m/84'/0'/0'", xfp: 1234, xpub: segwit.bareKey },
+      bip86: { derivation: "m/86'/0'/0'", xfp: 1234, xpub: taproot.bareKey },
+    }),
+    wallets: [segwit, taproot],
+    name: 'Primary',
+  },
+  walletPolicy: {
+    text: formatJson({
+      name: MULTISIG_NAME,
+      descriptor_template: 'wsh(sortedmulti(2,@0/**,@1/**,@2/**))',
+      keys_info: multisigKeys.map(
+        ({ fingerprint, path, xpub }) => `[${fingerprint}${path.slice(1)}]${xpub}`,
+      ),
+    }),
+    wallets: [multisig],
+    name: MULTISIG_NAME,
+  },
+  btcpay: {
+    text: ['2-of', ...multisigKeys.map(({ xpub }) => xpub)].join('-'),
+    wallets: [multisig],
   },
   coldcardDescriptor: {
     text: formatWithSuffix(multisig, '/0/*')

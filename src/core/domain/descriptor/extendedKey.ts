@@ -41,8 +41,13 @@ const DEPTH_OFFSET = 4;
 const PARENT_FINGERPRINT_OFFSET = 5;
 const CHILD_NUMBER_OFFSET = 9;
 const CHAIN_CODE_OFFSET = 13;
-export const KEY_DATA_OFFSET = 45;
+const KEY_DATA_OFFSET = 45;
 const SERIALIZED_LENGTH = 78;
+
+/** `payload` is a serialized extended key, whose version may claim that it is public. */
+export function hasPrivateKeyData(payload: Uint8Array): boolean {
+  return payload[KEY_DATA_OFFSET] === 0;
+}
 
 /** Accepts every SLIP-132 public prefix. */
 export function decodeExtendedPublicKey(text: string): ExtendedPublicKey {

@@ -45,6 +45,20 @@ export function parseEntries<Entry, Result>(
   return results;
 }
 
+/** Returns the wallets of the first parser that finds any. */
+export function parseFirstFormat<Input>(
+  parsers: readonly ((input: Input) => ExportedWallet[])[],
+  input: Input,
+): ExportedWallet[] {
+  for (const parseFormat of parsers) {
+    const wallets = parseFormat(input);
+    if (wallets.length > 0) {
+      return wallets;
+    }
+  }
+  return [];
+}
+
 export function withName(
   wallets: readonly ExportedWallet[],
   name: string | null | undefined,

@@ -1,7 +1,7 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { AppError } from '../errors/AppError';
 
-export const MAX_IMPORT_BYTES = 256 * 1024;
+const MAX_IMPORT_BYTES = 256 * 1024;
 /** For JSON and CBOR. */
 const MAX_NESTING_DEPTH = 32;
 

@@ -1,11 +1,13 @@
-import type { ExportedWallet } from './exportedWallet';
+import { parseFirstFormat, type ExportedWallet } from './exportedWallet';
 import { parseBsms } from './formats/bsms';
+import { parseBtcpayScheme } from './formats/btcpayScheme';
+import { parseColdcardSummary } from './formats/coldcardSummary';
 import { parseDescriptorText } from './formats/descriptorText';
 import { parseJsonExport } from './formats/jsonExport';
 import { parseKeyText } from './formats/keyText';
 import { parseMultisigText } from './formats/multisigText';
 import { parseSpecterCommand } from './formats/specterCommand';
-import { normalizePastedText, removeCommentLines } from './pastedText';
+import { normalizePastedText, removeMarkup } from './pastedText';
 import { createUnrecognizedTextError } from './unrecognizedText';
 
 /**
@@ -15,20 +17,20 @@ import { createUnrecognizedTextError } from './unrecognizedText';
 const TEXT_PARSERS: readonly ((text: string) => ExportedWallet[])[] = [
   parseJsonExport,
   parseBsms,
+  parseColdcardSummary,
   parseMultisigText,
   parseSpecterCommand,
-  text => parseDescriptorText(removeCommentLines(text)),
-  text => parseKeyText(removeCommentLines(text)),
+  text => parseDescriptorText(removeMarkup(text)),
+  text => parseBtcpayScheme(removeMarkup(text)),
+  text => parseKeyText(removeMarkup(text)),
 ];
 
 /** Returns at least one wallet. `text` must already be checked for size and secrets. */
 export function parseExportText(text: string): ExportedWallet[] {
   const normalizedText = normalizePastedText(text);
-  for (const parseFormat of TEXT_PARSERS) {
-    const wallets = parseFormat(normalizedText);
-    if (wallets.length > 0) {
-      return wallets;
-    }
+  const wallets = parseFirstFormat(TEXT_PARSERS, normalizedText);
+  if (wallets.length === 0) {
+    throw createUnrecognizedTextError(normalizedText);
   }
-  throw createUnrecognizedTextError(normalizedText);
+  return wallets;
 }

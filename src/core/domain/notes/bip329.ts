@@ -5,7 +5,7 @@ import { assertNoSecret } from '../import/detectSecret';
 import { normalizeNote } from './noteRules';
 import type { Note, NoteRefType } from './types';
 
-export const MAX_LABELS_TEXT_LENGTH = 8 * 1024 * 1024;
+const MAX_LABELS_TEXT_LENGTH = 8 * 1024 * 1024;
 
 export const LABEL_TYPES = ['tx', 'addr', 'output', 'input'] as const;
 export type LabelType = (typeof LABEL_TYPES)[number];

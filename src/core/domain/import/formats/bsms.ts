@@ -3,7 +3,7 @@ import { AppError } from '../../errors/AppError';
 import { differInOneStep, replaceChainPaths } from '../chainPaths';
 import type { ExportedWallet } from '../exportedWallet';
 import { selectByFirstAddress } from '../firstAddress';
-import { removeCommentLines } from '../pastedText';
+import { removeMarkup } from '../pastedText';
 import { findDescriptorTexts, listPathReadings, parsePastedDescriptor } from './descriptorText';
 
 const VERSION_LINE = /\bBSMS \d\.\d\b/i;
@@ -37,7 +37,7 @@ export function parseBsms(text: string): ExportedWallet[] {
   if (!VERSION_LINE.test(text)) {
     return [];
   }
-  const record = removeCommentLines(text);
+  const record = removeMarkup(text);
   if (SIGNER_RECORD.test(record)) {
     throw new AppError('cosigner_only', "BSMS record is a signer's key record");
   }

@@ -2,6 +2,7 @@ import { computeChecksum, splitChecksum } from '../../descriptor/checksum';
 import { parseDescriptor } from '../../descriptor/parseDescriptor';
 import type { Descriptor } from '../../descriptor/types';
 import { AppError } from '../../errors/AppError';
+import { UNKNOWN_FINGERPRINT } from '../accountKey';
 import { replaceChainPaths } from '../chainPaths';
 import { parseEntries, type ExportedWallet } from '../exportedWallet';
 
@@ -57,6 +58,7 @@ export function normalizeDescriptorSyntax(text: string): string {
   return replaceHardenedMarks(text, 'h')
     .replace(/\b[a-z_]{2,13}\(/gi, functionStart => functionStart.toLowerCase())
     .replace(/(\[[0-9a-f]{8})\/m(?=[/\]])/gi, '$1')
+    .replace(/\[m\//gi, `[${UNKNOWN_FINGERPRINT}/`)
     .replace(/\/\{(\d{1,10}),(\d{1,10})\}/g, '/<$1;$2>');
 }
 

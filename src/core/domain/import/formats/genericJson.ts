@@ -5,6 +5,9 @@ import { parseDescriptorText } from './descriptorText';
 import { optionalText, parseFields, type JsonObject } from './jsonFormat';
 import { parseKeyText } from './keyText';
 
+/** An extended key, an address, a hexadecimal key or a key placeholder. */
+const DESCRIPTOR_CONTENT = /[a-z]pub\w{8}|^addr\(|\w{64}\)|[(,]@\d+\//i;
+
 const nameSchema = v.object({ label: optionalText, name: optionalText });
 const keySchema = v.object({ xpub: v.string(), path: v.string(), xfp: v.string() });
 
@@ -18,7 +21,7 @@ function listStrings(value: unknown): string[] {
 /** Reads JSON with descriptors in any field, such as Specter Desktop's wallet file. */
 export function parseDescriptorJson(json: JsonObject): ExportedWallet[] {
   const { label, name } = parseFields(nameSchema, json);
-  const texts = listStrings(json).filter(text => /[a-z]pub\w{8}|^addr\(|\w{64}\)/i.test(text));
+  const texts = listStrings(json).filter(text => DESCRIPTOR_CONTENT.test(text));
   return withName(parseDescriptorText(texts.join('\n')), label ?? name);
 }
 

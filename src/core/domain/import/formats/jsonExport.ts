@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { AppError } from '../../errors/AppError';
-import { parseEntries, type ExportedWallet } from '../exportedWallet';
+import { parseEntries, parseFirstFormat, type ExportedWallet } from '../exportedWallet';
 import { assertNestingDepth } from '../limits';
 import { coreEntrySchema, parseBitcoinCoreListing } from './bitcoinCore';
 import { parseCaravanJson } from './caravanJson';
@@ -9,21 +9,22 @@ import { parseElectrumJson } from './electrumJson';
 import { parseDescriptorJson, parseKeyJson } from './genericJson';
 import type { JsonObject, JsonParser } from './jsonFormat';
 import { parseLedgerLiveJson } from './ledgerLive';
+import { parseWalletPolicyJson } from './walletPolicyJson';
 import { parseWasabiJson } from './wasabiJson';
 
 const OBJECT_START = /\{\s?"/g;
 /** Outside an object, this is what remains of JSON whose beginning was not copied. */
 const FIELD_NAME = /"\w{1,40}" ?: ?["{[\dtfn]/;
 
-const JSON_PARSERS: readonly JsonParser[] = [
+/** The formats that are recognized by their own fields. */
+const NAMED_FORMAT_PARSERS: readonly JsonParser[] = [
   parseBitcoinCoreListing,
   parseColdcardJson,
   parseLedgerLiveJson,
   parseElectrumJson,
   parseWasabiJson,
   parseCaravanJson,
-  parseDescriptorJson,
-  parseKeyJson,
+  parseWalletPolicyJson,
 ];
 
 function createSyntaxError(): AppError {
@@ -76,14 +77,22 @@ function findObjects(text: string): JsonObject[] {
   return objects;
 }
 
+function isJsonObject(value: unknown): value is JsonObject {
+  return typeof value === 'object' && value !== null;
+}
+
+/** Reads an export inside another object, such as the "result" of an RPC response. */
+function parseNestedExports(json: JsonObject): ExportedWallet[] {
+  return parseEntries(Object.values(json).filter(isJsonObject), child =>
+    parseFirstFormat([...NAMED_FORMAT_PARSERS, parseNestedExports], child),
+  );
+}
+
 function parseJsonObject(json: JsonObject): ExportedWallet[] {
-  for (const parseFormat of JSON_PARSERS) {
-    const wallets = parseFormat(json);
-    if (wallets.length > 0) {
-      return wallets;
-    }
-  }
-  return [];
+  return parseFirstFormat(
+    [...NAMED_FORMAT_PARSERS, parseDescriptorJson, parseNestedExports, parseKeyJson],
+    json,
+  );
 }
 
 /** Reads every JSON format. Returns no wallet when `text` has no JSON object with a key in it. */

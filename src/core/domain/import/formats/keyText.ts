@@ -1,7 +1,13 @@
+import { isHardened } from '../../descriptor/derivationPath';
 import { encodeExtendedPublicKey } from '../../descriptor/extendedKey';
 import { parseKeyExpression, type KeyExpression } from '../../descriptor/keyExpression';
 import { AppError } from '../../errors/AppError';
-import { buildSingleKeyWallets, parsePathField, UNKNOWN_FINGERPRINT } from '../accountKey';
+import {
+  buildSingleKeyWallets,
+  getPurposeScriptType,
+  parsePathField,
+  UNKNOWN_FINGERPRINT,
+} from '../accountKey';
 import type { ExportedWallet } from '../exportedWallet';
 import { listPathReadings, normalizeDescriptorSyntax } from './descriptorText';
 
@@ -16,7 +22,7 @@ const KEY_EXPRESSION = new RegExp(
 const ORIGIN_START = /^\[(?:[0-9a-f]{8}\]|[0-9a-z]+\/)/i;
 /** The end of an origin directly before a key, at the start of text that lost its beginning. */
 const TRUNCATED_ORIGIN = /^[^[\n]{0,200}\/\d+[h']?\][a-z]pub/i;
-const DERIVATION_PATH = /\bm(?:\/\d{1,10}[h']?){1,8}/gi;
+const DERIVATION_PATH = /\b(?:m|\d{1,10}[h'])(?:\/\d{1,10}[h']?){1,8}/gi;
 
 interface FoundKey {
   readonly expression: KeyExpression;
@@ -24,10 +30,13 @@ interface FoundKey {
 }
 
 /** Returns the path that the text states next to the key, as in "Derivation: m/84'/0'/0'". */
-function findStatedPath(paths: readonly string[], { key }: KeyExpression): number[] | null {
-  const [pathText, otherPathText] = new Set(paths);
+function findStatedPath(text: string, { key }: KeyExpression): number[] | null {
+  const [pathText, otherPathText] = new Set(text.match(DERIVATION_PATH));
   const path = otherPathText === undefined ? parsePathField(pathText) : null;
-  return path?.length === key.depth && path[key.depth - 1] === key.childNumber ? path : null;
+  // The path of an address continues below the key.
+  const isKeyPath =
+    path?.[key.depth - 1] === key.childNumber && !path.slice(key.depth).some(isHardened);
+  return isKeyPath ? path.slice(0, key.depth) : null;
 }
 
 function findKeys(text: string): FoundKey[] {
@@ -64,20 +73,31 @@ function buildWallets({ expression, keyText }: FoundKey): ExportedWallet[] {
 }
 
 function withStatedPath(found: FoundKey, text: string): FoundKey {
-  const path = findStatedPath(text.match(DERIVATION_PATH) ?? [], found.expression);
+  const path = findStatedPath(text, found.expression);
   const origin = found.expression.origin ?? (path && { fingerprint: UNKNOWN_FINGERPRINT, path });
   return { ...found, expression: { ...found.expression, origin } };
 }
 
-function isSingleSignatureKey({ expression }: FoundKey): boolean {
+function hasSingleSignaturePrefix({ expression }: FoundKey): boolean {
   const { prefixScript } = expression.key;
   return prefixScript === 'p2wpkh' || prefixScript === 'p2sh-p2wpkh';
+}
+
+/** The cosigners of a multisig can have single-signature paths too, but not one master key. */
+function areAccountsOfOneSigner(keys: readonly FoundKey[]): boolean {
+  const origins = keys.map(({ expression }) => expression.origin);
+  const [fingerprint, otherFingerprint] = new Set(origins.map(origin => origin?.fingerprint));
+  return (
+    fingerprint !== UNKNOWN_FINGERPRINT &&
+    otherFingerprint === undefined &&
+    origins.every(getPurposeScriptType)
+  );
 }
 
 /** Reads a bare extended public key or `[fingerprint/path]key`, with any label around it. */
 export function parseKeyText(text: string): ExportedWallet[] {
   const keys = removeDuplicateKeys(findKeys(text));
-  if (keys.length > 1 && !keys.every(isSingleSignatureKey)) {
+  if (keys.length > 1 && !keys.every(hasSingleSignaturePrefix) && !areAccountsOfOneSigner(keys)) {
     throw new AppError('multisig_policy_missing', `text has ${keys.length} keys and no policy`);
   }
   return keys.flatMap(key => buildWallets(keys.length === 1 ? withStatedPath(key, text) : key));

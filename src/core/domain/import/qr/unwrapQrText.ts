@@ -14,7 +14,22 @@ function cleanFrame(text: string): string {
   return /^p/i.test(frame) ? frame : frame.replace(/[ "'`,].*/, '');
 }
 
-/** Returns the payload of QR frames that were pasted as text, or `text` itself when it has none. */
+/** Returns each distinct message that `frames` complete. */
+function decodeFrames(frames: readonly string[]): string[] {
+  const payloads = new Set<string>();
+  let readFrame = createFrameReader();
+  for (const frame of frames) {
+    const result = readFrame(frame);
+    if (result.status === 'complete') {
+      payloads.add(result.text);
+      assertTextSize([...payloads].join(''));
+      readFrame = createFrameReader();
+    }
+  }
+  return [...payloads];
+}
+
+/** Returns the payloads of QR frames that were pasted as text, or `text` itself when it has none. */
 export function unwrapQrText(text: string): string {
   if (text.search(FRAME_START) === -1) {
     return text;
@@ -27,13 +42,12 @@ export function unwrapQrText(text: string): string {
       maxPartCount: MAX_FRAME_COUNT,
     });
   }
-  const readFrame = createFrameReader();
-  for (const [frameIndex, offset] of offsets.entries()) {
-    const result = readFrame(cleanFrame(normalizedText.slice(offset, offsets[frameIndex + 1])));
-    if (result.status === 'complete') {
-      assertTextSize(result.text);
-      return result.text;
-    }
+  const frames = offsets.map((offset, frameIndex) =>
+    cleanFrame(normalizedText.slice(offset, offsets[frameIndex + 1])),
+  );
+  const payloads = decodeFrames(frames);
+  if (payloads.length === 0) {
+    throw new AppError('qr_incomplete', `${frames.length} QR frames do not complete a message`);
   }
-  throw new AppError('qr_incomplete', `${offsets.length} QR frames do not complete a message`);
+  return payloads.join('\n');
 }

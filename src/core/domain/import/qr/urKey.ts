@@ -25,7 +25,7 @@ export const KEY_FIELDS = {
 const PATH_FIELDS = { components: 1, sourceFingerprint: 2, depth: 3 } as const;
 const COIN_FIELDS = { coinType: 1, network: 2 } as const;
 
-const PUBLIC_KEY_LENGTH = 33;
+export const KEY_DATA_LENGTH = 33;
 const CHAIN_CODE_LENGTH = 32;
 const MULTIPATH_COMPONENT_LENGTH = 4;
 
@@ -55,6 +55,12 @@ function formatPathSteps(keyPath: CBORType): string[] {
   return steps;
 }
 
+/** True when the coin type in the origin of an hdkey is Bitcoin's. */
+export function isBitcoinAccountKey(item: CBORType): boolean {
+  const [, coinStep] = formatPathSteps(readMap(item).get(KEY_FIELDS.origin));
+  return BITCOIN_COIN_TYPES.some(coinType => coinStep === `${coinType}h`);
+}
+
 function formatHdKey(item: CBORType, masterFingerprint: number): string {
   const fields = readMap(item);
   const coinInfo = readMap(fields.get(KEY_FIELDS.coinInfo));
@@ -75,7 +81,7 @@ function formatHdKey(item: CBORType, masterFingerprint: number): string {
     parentFingerprint,
     childNumber: parseChildNumber(originSteps[originSteps.length - 1] ?? '0'),
     chainCode: readBytes(fields.get(KEY_FIELDS.chainCode), CHAIN_CODE_LENGTH),
-    publicKey: readBytes(fields.get(KEY_FIELDS.keyData), PUBLIC_KEY_LENGTH),
+    publicKey: readBytes(fields.get(KEY_FIELDS.keyData), KEY_DATA_LENGTH),
   });
   const fingerprint = readUint32(origin.get(PATH_FIELDS.sourceFingerprint) ?? masterFingerprint);
   const originText = [fingerprint.toString(16).padStart(8, '0'), ...originSteps].join('/');

@@ -1,7 +1,6 @@
 import type { CBORType } from '@levischuck/tiny-cbor';
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { splitChecksum } from '../../descriptor/checksum';
-import { assertImportSize } from '../limits';
+import { fillKeyPlaceholders } from '../descriptorTemplate';
 import {
   createStructureError,
   getTag,
@@ -63,18 +62,7 @@ function formatTemplate(item: CBORType, masterFingerprint: number): string {
   const keys = readArray(fields.get(DESCRIPTOR_FIELDS.keys)).map(key =>
     formatUrKey(key, masterFingerprint),
   );
-  // A checksum cannot cover the keys as they are written here. The UR has one of its own.
-  const template = keys.length === 0 ? source : splitChecksum(source).body;
-  let length = template.length;
-  return template.replace(/@(\d+)/g, (_, keyIndex: string) => {
-    const key = keys[Number(keyIndex)];
-    if (key === undefined) {
-      throw createStructureError('an output descriptor with a key for each placeholder');
-    }
-    length += key.length;
-    assertImportSize(length);
-    return key;
-  });
+  return keys.length === 0 ? source : fillKeyPlaceholders(source, keys);
 }
 
 /** Returns the descriptor text of a `crypto-output` or an `output-descriptor`, tagged or not. */

@@ -13,12 +13,19 @@ import {
   removeTag,
 } from './cbor';
 import { decodeOrThrow } from './frameDecoder';
-import { EC_KEY_TAG, formatUrKey, HD_KEY_TAG, KEY_FIELDS } from './urKey';
+import {
+  EC_KEY_TAG,
+  formatUrKey,
+  HD_KEY_TAG,
+  isBitcoinAccountKey,
+  KEY_DATA_LENGTH,
+  KEY_FIELDS,
+} from './urKey';
 import { DESCRIPTOR_FIELDS, formatUrOutput } from './urOutput';
 
 /** Seed, BIP-39 phrase and SSKR share. */
 const SECRET_TAGS: readonly (number | null)[] = [300, 301, 309];
-const ACCOUNT_FIELDS = { masterFingerprint: 1, outputs: 2 } as const;
+const ACCOUNT_FIELDS = { masterFingerprint: 1, entries: 2 } as const;
 
 function isPrivateKey(item: CBORType): boolean {
   const tag = getTag(item);
@@ -31,7 +38,7 @@ function isPrivateKey(item: CBORType): boolean {
     fields.get(KEY_FIELDS.isPrivate) === true ||
     // A master key is private without the flag.
     fields.get(KEY_FIELDS.isMaster) === true ||
-    (keyData instanceof Uint8Array && keyData[0] === 0)
+    (keyData instanceof Uint8Array && keyData.length === KEY_DATA_LENGTH && keyData[0] === 0)
   );
 }
 
@@ -82,11 +89,29 @@ function formatOutput(item: CBORType): string {
   return annotate(formatUrOutput(item, 0), item);
 }
 
-function formatAccount(item: CBORType): string {
+function readAccount(item: CBORType): { masterFingerprint: number; entries: CBORType[] } {
   const fields = readMap(item);
-  const masterFingerprint = readUint32(fields.get(ACCOUNT_FIELDS.masterFingerprint) ?? 0);
-  return readArray(fields.get(ACCOUNT_FIELDS.outputs))
-    .map(output => formatUrOutput(output, masterFingerprint))
+  return {
+    masterFingerprint: readUint32(fields.get(ACCOUNT_FIELDS.masterFingerprint) ?? 0),
+    entries: readArray(fields.get(ACCOUNT_FIELDS.entries)),
+  };
+}
+
+function formatAccount(item: CBORType): string {
+  const { masterFingerprint, entries } = readAccount(item);
+  return entries.map(output => formatUrOutput(output, masterFingerprint)).join('\n');
+}
+
+/** Keystone's list of account keys, for any number of coins. */
+function formatMultiAccounts(item: CBORType): string {
+  const { masterFingerprint, entries } = readAccount(item);
+  const bitcoinKeys = entries.filter(isBitcoinAccountKey);
+  if (bitcoinKeys.length === 0) {
+    throw new AppError('coin_unsupported', 'UR must have a key with coin type 0 or 1');
+  }
+  // Keystone gives an account key the child path "*", and means both standard chains.
+  return bitcoinKeys
+    .map(key => formatUrKey(key, masterFingerprint).replace(/\/\*$/, ''))
     .join('\n');
 }
 
@@ -105,6 +130,7 @@ const UR_TYPES = new Map<string, UrType>([
   ['output-descriptor', { format: formatOutput }],
   ['account', { format: formatAccount }],
   ['account-descriptor', { format: formatAccount }],
+  ['multi-accounts', { format: formatMultiAccounts }],
 ]);
 
 /** Returns the function that turns a UR's CBOR into text that could have been pasted. */

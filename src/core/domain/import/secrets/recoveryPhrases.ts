@@ -1,38 +1,26 @@
-import { validateMnemonic } from '@scure/bip39';
+import { isJoinedPhrase } from './joinedPhrases';
 import {
-  getChineseWordIndexes,
-  getLatinWordIndexes,
-  getSyllabicWordIndexes,
-  normalizeWords,
-  type WordIndex,
-} from './wordlists';
+  listWords,
+  markFieldNames,
+  MIN_LISTED_WORD_COUNT,
+  MIN_PHRASE_LENGTH,
+  removeRepeatedWords,
+} from './phraseWords';
+import { isEnglishWord, normalizeWords, selectWordIndexes, type WordIndex } from './wordlists';
 
-export const PHRASE_LENGTHS: readonly number[] = [12, 15, 18, 21, 24];
-const MIN_PHRASE_LENGTH = 12;
-/** The shortest phrase with one word missing or misspelled. */
-const MIN_LISTED_WORD_COUNT = MIN_PHRASE_LENGTH - 1;
+/** The shortest SLIP-39 share, with one word missing. */
+const MIN_SHARE_LENGTH = 19;
+/** About half of the SLIP-39 words are English BIP-39 words. */
+const MIN_LISTED_SHARE_WORD_COUNT = 3;
+const SHARE_WORD = /^[a-z]{4,8}$/;
+/** Frequent in prose, and not in the SLIP-39 list. */
+const FUNCTION_WORD = /^(?:from|this|with|will|your|then|into|when|been|they|only|until|after)$/;
 
-/** Digits and letters: Latin to Greek Extended, kana, Chinese characters and Hangul. */
-const TOKEN = /[0-9a-z\u00c0-\u1fff\u3041-\u30fa\u4e00-\u9fff\uac00-\ud7a3]+/g;
-const LIST_NUMBER = /^\d{1,2}(?:st$|nd$|rd$|th$|(?=\D))|^\d+$/;
 const CHINESE_CHARACTER = /[\u4e00-\u9fff]/g;
-const CHINESE_RUN = /[\u4e00-\u9fff]{11,}/g;
-const NON_LATIN_LETTER = /[\u3041-\ud7a3]/;
-const PLAIN_WORD = /^\D{1,14}$/;
-const CODE_SYNTAX = /[a-z]\(|[{}@<>=]/i;
-
-/**
- * The Chinese lists are the 2,048 most frequent characters in order of frequency, so a sentence
- * consists of listed characters too. Its mean index is near 300, and a phrase's near 1,024.
- */
-const MIN_CHINESE_MEAN_INDEX = 700;
-
-/** Returns the words of normalized text, without punctuation and list numbers. */
-function listWords(normalizedText: string): string[] {
-  return (normalizedText.match(TOKEN) ?? [])
-    .map(token => token.replace(LIST_NUMBER, ''))
-    .filter(word => word !== '');
-}
+const PLAIN_WORD = /^\D{1,16}$/;
+const CODE_SYNTAX = /[a-z]\(|[{}@<>=+]/i;
+/** What follows a label such as the "seed:" of BlueWallet's multisig backup. */
+const SEED_LINE = /\b(?:seed|mnemonic)["']? ?[:=]([^\n]*)/g;
 
 /** Counts within a sliding window, since ordinary text has many listed words, but not in a row. */
 function hasListedWordRun(words: readonly string[], { indexes }: WordIndex): boolean {
@@ -45,44 +33,47 @@ function hasListedWordRun(words: readonly string[], { indexes }: WordIndex): boo
   });
 }
 
-function containsSeparatedPhrase(normalizedText: string): boolean {
-  const words = listWords(normalizedText);
-  if (words.length < MIN_LISTED_WORD_COUNT) {
-    return false;
-  }
-  const wordIndexes = NON_LATIN_LETTER.test(normalizedText)
-    ? [...getLatinWordIndexes(), ...getSyllabicWordIndexes(), ...getChineseWordIndexes()]
-    : getLatinWordIndexes();
-  return wordIndexes.some(wordIndex => hasListedWordRun(words, wordIndex));
+/** Prose has short words between its long ones, and a SLIP-39 share has none. */
+function hasShareWordRun(words: readonly string[]): boolean {
+  let runLength = 0;
+  let listedCount = 0;
+  return words.some(word => {
+    const isShareWord = SHARE_WORD.test(word) && !FUNCTION_WORD.test(word);
+    runLength = isShareWord ? runLength + 1 : 0;
+    listedCount = isShareWord ? listedCount + Number(isEnglishWord(word)) : 0;
+    return runLength >= MIN_SHARE_LENGTH && listedCount >= MIN_LISTED_SHARE_WORD_COUNT;
+  });
 }
 
-function isUnspacedChinesePhrase(run: string, { wordlist, indexes }: WordIndex): boolean {
-  const characters = Array.from(run);
-  const listedIndexes = characters.flatMap(character => indexes.get(character) ?? []);
-  if (listedIndexes.length < Math.max(MIN_LISTED_WORD_COUNT, characters.length - 1)) {
-    return false;
-  }
-  const meanIndex = listedIndexes.reduce((sum, index) => sum + index) / listedIndexes.length;
-  return meanIndex >= MIN_CHINESE_MEAN_INDEX || validateMnemonic(characters.join(' '), wordlist);
-}
-
-/** Finds a BIP-39 phrase in any list. Electrum and aezeed phrases use the English list. */
-export function containsRecoveryPhrase(text: string): boolean {
-  const normalizedText = normalizeWords(text);
+function containsSeparatedPhrase(words: readonly string[]): boolean {
   return (
-    containsSeparatedPhrase(normalizedText) ||
-    (normalizedText.match(CHINESE_RUN) ?? []).some(run =>
-      getChineseWordIndexes().some(wordIndex => isUnspacedChinesePhrase(run, wordIndex)),
-    )
+    words.length >= MIN_LISTED_WORD_COUNT &&
+    (selectWordIndexes(words).some(wordIndex => hasListedWordRun(words, wordIndex)) ||
+      hasShareWordRun(words))
   );
 }
 
-/** True for nothing but 12 or more words, which covers SLIP-39 and old Electrum phrases. */
-export function isOnlyWords(text: string): boolean {
-  const words = listWords(normalizeWords(text).replace(CHINESE_CHARACTER, ' $& '));
+/** Finds a BIP-39 phrase in any list, or a SLIP-39 share. Electrum and aezeed use English BIP-39. */
+export function containsRecoveryPhrase(text: string): boolean {
+  const words = listWords(markFieldNames(normalizeWords(text)));
   return (
-    words.length >= MIN_PHRASE_LENGTH &&
-    words.every(word => PLAIN_WORD.test(word)) &&
-    !CODE_SYNTAX.test(text)
+    containsSeparatedPhrase(words) ||
+    containsSeparatedPhrase(removeRepeatedWords(words)) ||
+    words.some(isJoinedPhrase)
+  );
+}
+
+/**
+ * True for nothing but 12 or more words, or for 12 words after "seed:". This covers old Electrum
+ * phrases and badly mistyped ones, and would match an ordinary note.
+ */
+export function containsUnlistedPhrase(text: string): boolean {
+  const normalizedText = normalizeWords(text).replace(CHINESE_CHARACTER, ' $& ');
+  const labelledPhrases = Array.from(normalizedText.matchAll(SEED_LINE), ([, line = '']) =>
+    listWords(line).slice(0, MIN_PHRASE_LENGTH),
+  );
+  const allWords = CODE_SYNTAX.test(text) ? [] : listWords(normalizedText);
+  return [allWords, ...labelledPhrases].some(
+    words => words.length >= MIN_PHRASE_LENGTH && words.every(word => PLAIN_WORD.test(word)),
   );
 }

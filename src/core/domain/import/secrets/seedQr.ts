@@ -1,4 +1,4 @@
-import { PHRASE_LENGTHS } from './recoveryPhrases';
+import { PHRASE_LENGTHS } from './phraseWords';
 
 const DIGIT_GROUPS = /\b\d{4}(?:[\s,-]{0,4}\d{4}){11,23}\b/g;
 const MAX_WORD_INDEX = 2047;
@@ -23,7 +23,7 @@ export function containsSeedQrDigits(text: string): boolean {
 export function isCompactSeedQr(text: string): boolean {
   return (
     text.length >= MIN_COMPACT_LENGTH &&
-    text.length <= MAX_COMPACT_LENGTH &&
+    text.trim().length <= MAX_COMPACT_LENGTH &&
     BINARY_CHARACTER.test(text)
   );
 }

@@ -11,6 +11,7 @@ import { wordlist as traditionalChinese } from '@scure/bip39/wordlists/tradition
 
 /** Metal backups keep only the first four letters, which identify a word in every list. */
 const ABBREVIATION_LENGTH = 4;
+const NON_LATIN_LETTER = /[\u3041-\ud7a3]/;
 
 export interface WordIndex {
   readonly wordlist: string[];
@@ -42,7 +43,7 @@ function createLazyIndexes(listWordlists: () => string[][]): () => readonly Word
   return () => (wordIndexes ??= listWordlists().map(buildWordIndex));
 }
 
-export const getLatinWordIndexes = createLazyIndexes(() => [
+const getLatinWordIndexes = createLazyIndexes(() => [
   english,
   spanish,
   french,
@@ -50,8 +51,21 @@ export const getLatinWordIndexes = createLazyIndexes(() => [
   portuguese,
   czech,
 ]);
-export const getSyllabicWordIndexes = createLazyIndexes(() => [japanese, korean]);
+const getSyllabicWordIndexes = createLazyIndexes(() => [japanese, korean]);
 export const getChineseWordIndexes = createLazyIndexes(() => [
   simplifiedChinese,
   traditionalChinese,
 ]);
+
+/** Returns the lists that `words` can belong to, so that the others need not be built. */
+export function selectWordIndexes(words: readonly string[]): readonly WordIndex[] {
+  return words.some(word => NON_LATIN_LETTER.test(word))
+    ? [...getLatinWordIndexes(), ...getSyllabicWordIndexes(), ...getChineseWordIndexes()]
+    : getLatinWordIndexes();
+}
+
+export function isEnglishWord(word: string): boolean {
+  return getLatinWordIndexes().some(
+    ({ wordlist, indexes }) => wordlist === english && indexes.has(word),
+  );
+}

@@ -12,6 +12,7 @@ import {
   listAccountKeys,
   SAMPLE_EXPORTS,
 } from '../../../../../dev/fakes/sampleExports';
+import { TEST_VECTOR_PHRASE } from '../../../../../dev/fakes/secretVectors';
 import { detectSecret } from '../../../../../src/core/domain/import/detectSecret';
 import { parseWalletExport } from '../../../../../src/core/domain/import/parseWalletExport';
 import { QrFrameAssembler } from '../../../../../src/core/domain/import/qr/QrFrameAssembler';
@@ -25,7 +26,6 @@ import {
 const { segwit, nested, multisig } = EXPORTED_WALLETS;
 const TEXT = `${SAMPLE_EXPORTS.coldcardMultisig.text}\n# Épargne 🙂`;
 const OTHER_TEXT = SAMPLE_EXPORTS.caravan.text;
-const PHRASE = `${'abandon '.repeat(11)}about`;
 const TAGS = {
   hdkey: 303,
   path: 304,
@@ -97,11 +97,19 @@ describe.each(ENCODERS)('%s frames', (_, encode) => {
   });
 
   it('are rejected when they hold a phrase', () => {
-    expect(getScanErrorCode(encode(`${TEXT}\nseed: ${PHRASE}`))).toBe('secret_rejected');
+    expect(getScanErrorCode(encode(`${TEXT}\nseed: ${TEST_VECTOR_PHRASE}`))).toBe(
+      'secret_rejected',
+    );
   });
 
   it('are recognized as a secret when pasted', () => {
-    expect(detectSecret(encode(PHRASE).join('\n'), 'key_text')).toBe(true);
+    expect(detectSecret(encode(TEST_VECTOR_PHRASE).join('\n'), 'key_text')).toBe(true);
+  });
+
+  it('are recognized as a secret when pasted after those of a wallet', () => {
+    const pastedText = [...frames, ...encode(TEST_VECTOR_PHRASE)].join('\n');
+
+    expect(getImportErrorCode(pastedText)).toBe('secret_rejected');
   });
 
   it('give text or a typed error after any mutation', () => {
@@ -240,7 +248,7 @@ describe('UR registry types', () => {
     ['a private flag', { 2: true }, 'secret_rejected'],
     ['a master flag', { 1: true }, 'secret_rejected'],
     ['private key data', { 3: new Uint8Array(33) }, 'secret_rejected'],
-    ['a phrase as its note', { 10: PHRASE }, 'secret_rejected'],
+    ['a phrase as its note', { 10: TEST_VECTOR_PHRASE }, 'secret_rejected'],
     ["Ethereum's coin type", { 5: wrapInTags(['coin'], buildMap({ 1: 60 })) }, 'coin_unsupported'],
     ['a short chain code', { 4: new Uint8Array(31) }, 'qr_invalid'],
   ])('refuses a key with %s', (_, fields, expectedCode) => {
@@ -293,5 +301,27 @@ describe('BBQr', () => {
 
   it.each(['B$2U0101AAAAAAAA', 'B$2U0100!!!!', 'B$ZU0100777777777777777A'])('refuses %s', frame => {
     expect(getScanErrorCode([frame])).toBe('qr_invalid');
+  });
+});
+
+describe("Keystone's crypto-multi-accounts", () => {
+  const wildcardChildren = { 7: wrapInTags(['path'], buildMap({ 1: [[], false] })) };
+  const ethereumKey = buildKey({ ...listAccountKeys(segwit)[0], path: "m/44'/60'/0'" });
+
+  function encodeAccounts(keys) {
+    const taggedKeys = keys.map(key => wrapInTags(['hdkey'], key));
+    return encodeItem('crypto-multi-accounts', buildMap({ 1: 0x5e1f00d5, 2: taggedKeys }));
+  }
+
+  it('gives the Bitcoin accounts alone', () => {
+    const bitcoinKeys = [nested, segwit].map(wallet => buildSingleKey(wallet, wildcardChildren));
+
+    expect(importFirstAddresses(scanFrames(encodeAccounts([ethereumKey, ...bitcoinKeys])))).toEqual(
+      [segwit, nested].map(wallet => wallet.getAddress('receive', 0)),
+    );
+  });
+
+  it('is refused without a Bitcoin account', () => {
+    expect(getScanErrorCode(encodeAccounts([ethereumKey]))).toBe('coin_unsupported');
   });
 });

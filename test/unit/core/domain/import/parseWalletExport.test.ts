@@ -78,6 +78,8 @@ describe.each(SAMPLES)('the %s sample', (_, { text, wallets, name = null }) => {
     ['indentation', text.replace(/^/gm, '    ')],
     ['double quotes', `"${text}"`],
     ['single quotes', `'${text}'`],
+    ['the marks of a quoted mail', text.replace(/^/gm, '> ')],
+    ['the escapes of a JSON string', JSON.stringify(text)],
     ['a code fence', `\`\`\`\n${text}\n\`\`\``],
     ['a title line', `My wallet (cold storage) xpub\n${text}`],
     ['a comment after it', `${text}\n# exported on Monday`],
@@ -127,6 +129,10 @@ describe('descriptors as people paste them', () => {
     ['the checksum on its own line', descriptor.replace('#', '\n#')],
     ["Specter DIY's {0,1}", taproot.descriptor.replace('<0;1>', '{0,1}')],
     ['m in the origin', taproot.descriptor.replace('/86h', '/m/86h')],
+    ['escaped slashes', descriptor.replaceAll('/', '\\/')],
+    ["Markdown's escaped asterisk", descriptor.replace('*', '\\*')],
+    ['HTML entities', descriptor.replace('<0;1>', '&lt;0;1&gt;')],
+    ['` for h', descriptor.replace(/(\/\d+)h/g, '$1`')],
     ['JSON array brackets', JSON.stringify([descriptor])],
   ])('reads %s', (_, text) => {
     expect(getOnlyCandidate(text).keyText).toBe(descriptor);
@@ -170,8 +176,24 @@ describe('script type', () => {
     expect(importFirstAddresses(`[73c5da0a/${purpose}h/0h/0h]${K}`)).toEqual([address]);
   });
 
-  it('follows a path that the text states next to the key', () => {
-    expect(importFirstAddresses(`Derivation: m/49'/0'/0'\n${K}`)).toEqual([NESTED_ADDRESS]);
+  it.each(["Derivation: m/49'/0'/0'\n", '49h/0h/0h ', "m/49'/0'/0'/0/5\n", "[m/49'/0'/0']"])(
+    'follows the path %j next to the key',
+    pathText => {
+      expect(importFirstAddresses(pathText + K)).toEqual([NESTED_ADDRESS]);
+    },
+  );
+
+  it('follows each purpose when several keys have one fingerprint', () => {
+    const text = `[73c5da0a/44h/0h/0h]${A}\n[73c5da0a/86h/0h/0h]${B}`;
+
+    expect(listScriptTypes(text)).toEqual(['p2tr', 'p2pkh']);
+  });
+
+  it.each([
+    ['legacy', LEGACY_ADDRESS],
+    ['p2sh', NESTED_ADDRESS],
+  ])("follows BTCPay's option %s", (option, address) => {
+    expect(importFirstAddresses(`${K}-[${option}]`)).toEqual([address]);
   });
 
   it("ignores a stated path that is not the key's", () => {
@@ -356,6 +378,24 @@ describe('multisig setup text', () => {
     ]);
   });
 
+  it("keeps the key order with Jade's Sorted: False", () => {
+    const header = 'Policy: 2 of 3\nFormat: P2WSH\nSorted: False';
+    const orders = [
+      [A, B, C],
+      [C, B, A],
+    ];
+
+    expect(orders.flatMap(keys => importFirstAddresses([header, ...keys].join('\n')))).toEqual(
+      orders.map(keys => computeReferenceFirstAddress(`wsh(multi(2,${keys.join()}))`)),
+    );
+  });
+
+  it('keeps a path after the keys', () => {
+    expect(importFirstAddresses(text.replace(/xpub\w+/g, '$&/7/0/*'))).toEqual([
+      computeReferenceFirstAddress(`wsh(sortedmulti(2,${A},${B},${C}))`, [7, 0]),
+    ]);
+  });
+
   it('means P2SH without a format', () => {
     expect(getOnlyCandidate(withoutFormat).descriptor).toMatchObject({ wrapper: 'sh' });
   });
@@ -382,12 +422,37 @@ describe('multisig setup text', () => {
   it.each([
     ['a missing key', text.slice(0, text.lastIndexOf('\n')), 'key_count_mismatch'],
     ['a damaged format line', text.replace('Format', 'Formt'), 'export_incomplete'],
+    ['two formats', `${text}\nFormat: P2SH`, 'export_incomplete'],
+    ['an unknown sort order', `${text}\nSorted: Maybe`, 'export_incomplete'],
     ['an unknown format', text.replace('P2WSH', 'P2XYZ'), 'export_incomplete'],
     ['a taproot format', text.replace('P2WSH', 'P2TR'), 'script_tree_unsupported'],
     ['no policy', text.replace('Policy: 2 of 3', ''), 'multisig_policy_missing'],
     ['a policy of 4 of 3', text.replace('2 of 3', '4 of 3'), 'threshold_invalid'],
   ])('is refused with %s', (_, alteredText, expectedCode) => {
     expect(getImportErrorCode(alteredText)).toBe(expectedCode);
+  });
+});
+
+describe("BTCPay's multisig scheme", () => {
+  it.each([
+    ['-[p2sh]', 'sh(wsh(sortedmulti(2,KEYS)))'],
+    ['-[legacy]-[keeporder]', 'sh(multi(2,KEYS))'],
+  ])('reads the options %s', (options, template) => {
+    expect(importFirstAddresses(`2-of-${C}-${A}-${B}${options}`)).toEqual([
+      computeReferenceFirstAddress(template.replace('KEYS', [C, A, B].join())),
+    ]);
+  });
+
+  it('is refused with an unknown option', () => {
+    expect(getImportErrorCode(`2-of-${A}-${B}-[p2s`)).toBe('export_incomplete');
+  });
+});
+
+describe('an export inside another JSON object', () => {
+  it.each(['ledgerLive', 'wasabi', 'caravan'])('reads the %s sample', name => {
+    const { text } = SAMPLE_EXPORTS[name];
+
+    expect(parseWalletExport(`{"result":${text},"error":null}`)).toEqual(parseWalletExport(text));
   });
 });
 
@@ -400,6 +465,12 @@ describe('BSMS', () => {
   it('reads /* literally when the address says so', () => {
     expect(getOnlyCandidate(buildRecord('/*', 'No path restrictions', '/*')).warnings).toEqual([
       'no_change_chain',
+    ]);
+  });
+
+  it('reads a record with a blank restrictions line', () => {
+    expect(importFirstAddresses(buildRecord('/**', '', '/0/*'))).toEqual([
+      multisig.getAddress('receive', 0),
     ]);
   });
 
@@ -508,6 +579,27 @@ describe('text that is no wallet', () => {
     ['a public key', `03${'ab'.repeat(32)}`, 'single_key_unsupported'],
     ['a key whose origin lost its start', `c5da0a/48h/0h/0h/2h]${A}`, 'key_path_invalid'],
     ['a truncated key', K.slice(0, 90), 'key_invalid'],
+    ['a key shortened for display', `${K.slice(0, 10)}…${K.slice(-6)}`, 'key_invalid'],
+    [
+      'a miniscript wallet policy',
+      JSON.stringify({ template: 'wsh(and_v(v:pk(@0/**),older(9)))', keys: [A] }),
+      'miniscript_unsupported',
+    ],
+    [
+      'a wallet policy with a missing key',
+      JSON.stringify({ template: 'wsh(multi(2,@0/**,@1/**))', keys: [A] }),
+      'export_incomplete',
+    ],
+    [
+      'cosigners with single-signature paths',
+      `[73c5da0a/44h/0h/0h]${A}\n[5e1f00d5/44h/0h/0h]${B}`,
+      'multisig_policy_missing',
+    ],
+    [
+      'a Coldcard summary with another first address',
+      SAMPLE_EXPORTS.coldcardSummary.text.replace(segwit.getAddress('receive', 0), SEGWIT_ADDRESS),
+      'first_address_mismatch',
+    ],
     ['a key in lower case', K.toLowerCase(), 'key_invalid'],
     ...['Ypub', 'Zpub', 'Upub', 'Vpub'].map(prefix => [
       `a ${prefix}`,

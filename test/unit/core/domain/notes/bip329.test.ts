@@ -1,10 +1,10 @@
+import { TEST_VECTOR_PHRASE } from '../../../../../dev/fakes/secretVectors';
 import { formatLabels } from '../../../../../src/core/domain/notes/bip329';
 import { planLabelImport } from '../../../../../src/core/domain/notes/labelImportPlan';
 import { parseLabels } from '../../../../support/parseLabels';
 
 const TXID = 'ab'.repeat(32);
 const ADDRESS = 'bc1qcr8te4kr609gcawutmrza0j4xv80jy8z306fyu';
-const PHRASE = `${'abandon '.repeat(11)}about`;
 const TX_RECORD = { type: 'tx', ref: TXID, label: 'Rent' };
 const TX_LINE = JSON.stringify(TX_RECORD);
 
@@ -63,8 +63,12 @@ describe('parsing BIP-329', () => {
     ['blank text', ' \r\n', 'labels_empty'],
     ['CSV', `Reference,Label\n${TXID},Rent`, 'labels_malformed'],
     ['more than 8 MiB', ' '.repeat(8 * 1024 * 1024 + 1), 'labels_too_large'],
-    ['a phrase as a label', JSON.stringify({ ...TX_RECORD, label: PHRASE }), 'secret_rejected'],
-    ['a phrase with one word per line', PHRASE.replace(/ /g, '\n'), 'secret_rejected'],
+    [
+      'a phrase as a label',
+      JSON.stringify({ ...TX_RECORD, label: TEST_VECTOR_PHRASE }),
+      'secret_rejected',
+    ],
+    ['a phrase with one word per line', TEST_VECTOR_PHRASE.replace(/ /g, '\n'), 'secret_rejected'],
   ])('rejects %s', (_, text, code) => {
     expect(() => parseLabels(text)).toThrow(expect.objectContaining({ code }));
   });

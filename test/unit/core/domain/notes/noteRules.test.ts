@@ -1,3 +1,4 @@
+import { TEST_VECTOR_PHRASE } from '../../../../../dev/fakes/secretVectors';
 import { parseNote, truncateNote } from '../../../../../src/core/domain/notes/noteRules';
 
 describe('parseNote', () => {
@@ -20,7 +21,7 @@ describe('parseNote', () => {
   });
 
   it('rejects a recovery phrase inside other text', () => {
-    expect(() => parseNote(`Backup: ${'abandon '.repeat(11)}about`)).toThrow(
+    expect(() => parseNote(`Backup: ${TEST_VECTOR_PHRASE}`)).toThrow(
       expect.objectContaining({ code: 'secret_rejected' }),
     );
   });
