@@ -8,7 +8,7 @@ import { createSqlCipherFile } from '../../../dev/node/createSqlCipherFile';
 import { DEVELOPMENT_KEY, openNodeServices } from '../../../dev/node/openNodeServices';
 import { version as currentVersion } from '../../../package.json';
 import { openDatabase } from '../../../src/core/infrastructure/database/openDatabase';
-import { SqlCertificateRepository } from '../../../src/core/infrastructure/database/SqlCertificateRepository';
+import { SqlCertificateRepository } from '../../../src/core/infrastructure/database/repositories/SqlCertificateRepository';
 import { loadExpectedState, loadSnapshot } from '../../fixtures/regtest';
 import { readUserData, RELEASE_DATABASE_DIRECTORY } from '../../support/releaseDatabase';
 import { addCleanup, createTemporaryDirectory } from '../../support/syncHarness';

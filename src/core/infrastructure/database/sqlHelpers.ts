@@ -8,7 +8,8 @@ const PAGE_SIZE = 2_000;
 /** The right side of an `IN`, bound to one parameter from `toListParameter`. */
 export const IN_LIST = '(SELECT value FROM json_each(?))';
 
-export function toListParameter(values: readonly SqlValue[]): string {
+/** Binds a whole list as one parameter, which `json_each(?)` reads. */
+export function toListParameter(values: readonly (SqlValue | object)[]): string {
   return JSON.stringify(values);
 }
 

@@ -1,4 +1,4 @@
-import type { PageRequest } from '../../application/ports/page';
+import type { PageRequest } from '../../../application/ports/page';
 import type {
   UtxoDetail,
   UtxoFilter,
@@ -6,18 +6,18 @@ import type {
   UtxoOrder,
   UtxoQueries,
   UtxoSelection,
-} from '../../application/ports/utxoQueries';
-import type { UtxoTotals } from '../../domain/charts/utxoMap';
-import { MIN_NON_DUST_SATS } from '../../domain/privacy/walletFindings';
-import type { Outpoint } from '../../domain/transaction/types';
-import { IS_REUSED_ADDRESS } from './addressItemSql';
-import type { Database } from './Database';
+} from '../../../application/ports/utxoQueries';
+import type { UtxoTotals } from '../../../domain/charts/utxoMap';
+import { MIN_NON_DUST_SATS } from '../../../domain/privacy/walletFindings';
+import type { Outpoint } from '../../../domain/transaction/types';
+import type { Database } from '../Database';
+import { IS_REUSED_ADDRESS } from '../statements/addressItemSql';
 import {
   toUtxoListItem,
   UTXO_ITEM_COLUMNS,
   UTXO_ITEM_JOINS,
   type UtxoItemRow,
-} from './utxoItemSql';
+} from '../statements/utxoItemSql';
 
 /** Takes the wallet's id twice. SQLite evaluates only the tables that a condition names. */
 const FILTER_TABLES = `WITH

@@ -2,13 +2,14 @@ import type {
   NewWallet,
   WalletRepository,
   WalletScript,
-} from '../../application/ports/walletRepository';
-import type { DerivedAddress } from '../../domain/descriptor/types';
-import { AppError, type ErrorRecord } from '../../domain/errors/AppError';
-import type { Wallet } from '../../domain/wallet/types';
-import type { Database, SqlExecutor } from './Database';
-import { rebuildDustFindings } from './findingWrites';
-import { insertRows } from './sqlHelpers';
+} from '../../../application/ports/walletRepository';
+import type { DerivedAddress } from '../../../domain/descriptor/types';
+import { AppError, type ErrorRecord } from '../../../domain/errors/AppError';
+import type { Wallet } from '../../../domain/wallet/types';
+import type { Database, SqlExecutor } from '../Database';
+import { insertRows } from '../sqlHelpers';
+import { rebuildDustFindings } from '../statements/findingWrites';
+import { deleteCheckpointTransactions } from '../statements/walletSql';
 
 type WalletRow = Omit<Wallet, 'syncError'> & { syncError: string | null };
 
@@ -83,7 +84,7 @@ export class SqlWalletRepository implements WalletRepository {
     return this.database.runTransaction(async executor => {
       await assertNoDuplicate(executor, walletId, script);
       await executor.execute('DELETE FROM addresses WHERE wallet_id = ?', [walletId]);
-      await executor.execute('DELETE FROM checkpoint_transactions WHERE wallet_id = ?', [walletId]);
+      await deleteCheckpointTransactions(executor, walletId);
       await executor.execute(
         `UPDATE wallets SET key_text = ?, descriptor_text = ?, first_address = ?, script_type = ?,
            last_sync_at = NULL, sync_state = 'idle', sync_error = NULL,

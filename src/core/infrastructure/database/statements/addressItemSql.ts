@@ -1,4 +1,4 @@
-import type { AddressListItem } from '../../application/ports/addressQueries';
+import type { AddressListItem } from '../../../application/ports/addressQueries';
 
 type FlagName = 'isWatched' | 'isUsed' | 'isReused';
 export type AddressItemRow = Omit<AddressListItem, FlagName> & Readonly<Record<FlagName, number>>;

@@ -1,39 +1,38 @@
-import type { TransactionListItem } from '../../application/ports/activityQueries';
-import type { AddressListItem } from '../../application/ports/addressQueries';
-import type { SearchQueries } from '../../application/ports/searchQueries';
-import type { SqlValue } from '../../application/ports/storage';
-import type { UtxoListItem } from '../../application/ports/utxoQueries';
-import type { Note } from '../../domain/notes/types';
-import type { SearchQuery } from '../../domain/search/searchQuery';
+import type { TransactionListItem } from '../../../application/ports/activityQueries';
+import type { AddressListItem } from '../../../application/ports/addressQueries';
+import type { SearchQueries } from '../../../application/ports/searchQueries';
+import type { SqlValue } from '../../../application/ports/storage';
+import type { UtxoListItem } from '../../../application/ports/utxoQueries';
+import type { Note } from '../../../domain/notes/types';
+import type { SearchQuery } from '../../../domain/search/searchQuery';
+import type { Database } from '../Database';
+import { IN_LIST, toListParameter } from '../sqlHelpers';
 import {
   IS_WATCHED_ADDRESS,
   SELECT_ADDRESS_ITEMS,
   toAddressListItem,
   type AddressItemRow,
-} from './addressItemSql';
-import type { Database } from './Database';
-import { IN_LIST, toListParameter } from './sqlHelpers';
+} from '../statements/addressItemSql';
+import { SELECT_NOTES } from '../statements/noteSql';
 import {
   toTransactionListItem,
   TRANSACTION_ITEM_COLUMNS,
   TRANSACTION_ITEM_JOINS,
   type TransactionItemRow,
-} from './transactionItemSql';
+} from '../statements/transactionItemSql';
 import {
   toUtxoListItem,
   UTXO_ITEM_COLUMNS,
   UTXO_ITEM_JOINS,
   type UtxoItemRow,
-} from './utxoItemSql';
+} from '../statements/utxoItemSql';
+import { IN_ANY_WALLET } from '../statements/walletSql';
 
 /** A statement that selects keys. It is left out when one of its `parameters` is null. */
 interface Criterion {
   readonly sql: string;
   readonly parameters: readonly SqlValue[];
 }
-
-/** Every index starts with the wallet, so a search over all wallets still names them. */
-const IN_ANY_WALLET = 'wallet_id IN (SELECT id FROM wallets)';
 
 export class SqlSearchQueries implements SearchQueries {
   constructor(private readonly database: Database) {}
@@ -112,9 +111,7 @@ export class SqlSearchQueries implements SearchQueries {
   }
 
   listAllNotes(): Promise<Note[]> {
-    return this.database.query<Note>(
-      'SELECT wallet_id AS walletId, ref_type AS refType, ref_id AS refId, text FROM notes',
-    );
+    return this.database.query<Note>(SELECT_NOTES);
   }
 
   /** Selects the rows that meet any criterion. The statement's last parameter is `limit`. */

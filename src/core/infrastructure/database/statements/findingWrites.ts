@@ -1,7 +1,8 @@
-import type { Finding } from '../../domain/privacy/types';
-import { MIN_NON_DUST_SATS, findReceivedDust } from '../../domain/privacy/walletFindings';
-import type { SqlExecutor } from './Database';
-import { IN_LIST, toListParameter, upsertRows } from './sqlHelpers';
+import type { Finding } from '../../../domain/privacy/types';
+import { MIN_NON_DUST_SATS, findReceivedDust } from '../../../domain/privacy/walletFindings';
+import type { SqlExecutor } from '../Database';
+import { IN_LIST, toListParameter, upsertRows } from '../sqlHelpers';
+import { IN_ANY_WALLET, listWalletIds } from './walletSql';
 
 interface SmallUtxoRow {
   txid: string;
@@ -32,14 +33,14 @@ export async function replaceFindings(
 
 /** Covers every wallet, because an output is not dust when another watched wallet paid it. */
 export async function rebuildDustFindings(executor: SqlExecutor, createdAt: number): Promise<void> {
-  for (const wallet of await executor.query<{ id: string }>('SELECT id FROM wallets')) {
+  for (const walletId of await listWalletIds(executor)) {
     const rows = await executor.query<SmallUtxoRow>(
       `SELECT txid, vout, value_sats AS valueSats, EXISTS (
          SELECT 1 FROM transactions
-         WHERE wallet_id IN (SELECT id FROM wallets) AND txid = utxos.txid AND own_input_count > 0
+         WHERE ${IN_ANY_WALLET} AND txid = utxos.txid AND own_input_count > 0
        ) AS isFundedByWatchedWallet
        FROM utxos WHERE wallet_id = ? AND value_sats < ?`,
-      [wallet.id, MIN_NON_DUST_SATS],
+      [walletId, MIN_NON_DUST_SATS],
     );
     const findings = rows.flatMap(row =>
       findReceivedDust({ ...row, isFundedByWatchedWallet: row.isFundedByWatchedWallet === 1 }),
@@ -47,9 +48,9 @@ export async function rebuildDustFindings(executor: SqlExecutor, createdAt: numb
     await executor.execute(
       `DELETE FROM findings
        WHERE kind = 'dust_received' AND wallet_id = ? AND ref_id NOT IN ${IN_LIST}`,
-      [wallet.id, toListParameter(findings.map(finding => finding.refId))],
+      [walletId, toListParameter(findings.map(finding => finding.refId))],
     );
-    await upsertFindings(executor, wallet.id, findings, createdAt);
+    await upsertFindings(executor, walletId, findings, createdAt);
   }
 }
 

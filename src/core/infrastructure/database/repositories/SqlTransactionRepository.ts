@@ -3,18 +3,20 @@ import type {
   TransactionDetail,
   TransactionEntry,
   TransactionRepository,
-} from '../../application/ports/transactionRepository';
-import { formatOutpoint } from '../../domain/transaction/outpoint';
-import type { Outpoint, Transaction, TransactionOutput } from '../../domain/transaction/types';
-import type { Database, SqlExecutor } from './Database';
+} from '../../../application/ports/transactionRepository';
+import { formatOutpoint } from '../../../domain/transaction/outpoint';
+import type { Outpoint, Transaction, TransactionOutput } from '../../../domain/transaction/types';
+import type { Database, SqlExecutor } from '../Database';
+import { toListParameter } from '../sqlHelpers';
+import { toTransactionInput, type InputRow } from '../statements/inputSql';
 import {
   SELECT_TRANSACTION_ITEMS,
   toTransactionListItem,
   type TransactionItemRow,
-} from './transactionItemSql';
+} from '../statements/transactionItemSql';
 
-type InputRow = TransactionEntry & Outpoint;
-type OutputRow = TransactionEntry & TransactionOutput;
+type InputEntryRow = TransactionEntry & InputRow;
+type OutputEntryRow = TransactionEntry & TransactionOutput;
 
 const ENTRY_COLUMNS = `
   io.n AS "index", io.script, io.value_sats AS valueSats, io.own_address AS ownAddress,
@@ -31,7 +33,9 @@ export class SqlTransactionRepository implements TransactionRepository {
 
   findTransaction(walletId: string, txid: string): Promise<TransactionDetail | null> {
     // One database transaction, so that a sync cannot commit between the three reads.
-    return this.database.runTransaction(executor => readDetail(executor, walletId, txid));
+    return this.database.runTransaction(executor =>
+      readTransactionDetail(executor, walletId, txid),
+    );
   }
 
   async findStoredOutputs(outpoints: readonly Outpoint[]): Promise<OutputsByOutpoint> {
@@ -48,7 +52,7 @@ export class SqlTransactionRepository implements TransactionRepository {
       FROM requested r CROSS JOIN transaction_io io INDEXED BY transaction_io_by_outpoint
         ON io.wallet_id = r.wallet_id AND io.previous_txid = r.txid AND io.previous_vout = r.vout
       WHERE io.value_sats IS NOT NULL`,
-      [JSON.stringify(outpoints)],
+      [toListParameter(outpoints)],
     );
     return new Map(
       rows.map(row => [formatOutpoint(row), { script: row.script, valueSats: row.valueSats }]),
@@ -60,7 +64,7 @@ export class SqlTransactionRepository implements TransactionRepository {
     { txid, inputs }: Transaction,
     feeSats: number | null,
   ): Promise<void> {
-    const previousOutputs = JSON.stringify(inputs.map(input => input.previousOutput));
+    const previousOutputs = toListParameter(inputs.map(input => input.previousOutput));
     return this.database.runTransaction(async executor => {
       await executor.execute(
         `UPDATE transaction_io
@@ -78,7 +82,7 @@ export class SqlTransactionRepository implements TransactionRepository {
   }
 }
 
-async function readDetail(
+async function readTransactionDetail(
   executor: SqlExecutor,
   walletId: string,
   txid: string,
@@ -90,11 +94,12 @@ async function readDetail(
   if (!row) {
     return null;
   }
-  const inputRows = await executor.query<InputRow>(
-    `SELECT ${ENTRY_COLUMNS}, io.previous_txid AS txid, io.previous_vout AS vout ${ENTRY_CLAUSES}`,
+  const inputRows = await executor.query<InputEntryRow>(
+    `SELECT ${ENTRY_COLUMNS}, io.previous_txid AS previousTxid, io.previous_vout AS previousVout
+    ${ENTRY_CLAUSES}`,
     [walletId, txid, 'in'],
   );
-  const outputs = await executor.query<OutputRow>(`SELECT ${ENTRY_COLUMNS} ${ENTRY_CLAUSES}`, [
+  const outputs = await executor.query<OutputEntryRow>(`SELECT ${ENTRY_COLUMNS} ${ENTRY_CLAUSES}`, [
     walletId,
     txid,
     'out',
@@ -103,16 +108,12 @@ async function readDetail(
     ...toTransactionListItem(row),
     vsize: row.vsize,
     isCoinbase: row.isCoinbase === 1,
-    inputs: inputRows.map(toInput),
+    inputs: inputRows.map(toInputEntry),
     outputs,
   };
 }
 
-function toInput({ txid, vout, ...entry }: InputRow): TransactionDetail['inputs'][number] {
-  const { script, valueSats } = entry;
-  return {
-    ...entry,
-    outpoint: { txid, vout },
-    previousOutput: script === null || valueSats === null ? null : { script, valueSats },
-  };
+function toInputEntry(row: InputEntryRow): TransactionDetail['inputs'][number] {
+  const { index, script, valueSats, ownAddress, peerLabel } = row;
+  return { index, script, valueSats, ownAddress, peerLabel, ...toTransactionInput(row) };
 }

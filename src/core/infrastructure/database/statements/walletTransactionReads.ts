@@ -1,6 +1,12 @@
-import type { WalletInput, WalletOutput, WalletTransaction } from '../../domain/transaction/types';
-import type { SqlExecutor } from './Database';
-import { IN_LIST, toListParameter } from './sqlHelpers';
+import type {
+  TransactionOutput,
+  WalletInput,
+  WalletOutput,
+  WalletTransaction,
+} from '../../../domain/transaction/types';
+import type { SqlExecutor } from '../Database';
+import { IN_LIST, toListParameter } from '../sqlHelpers';
+import { toTransactionInput, type InputRow } from './inputSql';
 
 interface TransactionRow {
   txid: string;
@@ -11,21 +17,10 @@ interface TransactionRow {
   isCoinbase: number;
 }
 
-interface InputRow {
-  side: 'in';
-  previousTxid: string;
-  previousVout: number;
-  script: string | null;
-  valueSats: number | null;
-}
-
-interface OutputRow {
-  side: 'out';
-  script: string;
-  valueSats: number;
-}
-
-type IoRow = (InputRow | OutputRow) & { txid: string; ownAddress: string | null };
+type IoRow = ((InputRow & { side: 'in' }) | (TransactionOutput & { side: 'out' })) & {
+  txid: string;
+  ownAddress: string | null;
+};
 
 /** Reads whole transactions with their inputs and outputs. Omits txids that are not stored. */
 export async function readWalletTransactions(
@@ -58,7 +53,7 @@ export async function readWalletTransactions(
   for (const row of ioRows) {
     const transaction = transactionsByTxid.get(row.txid);
     if (row.side === 'in') {
-      transaction?.inputs.push(toInput(row, row.ownAddress));
+      transaction?.inputs.push({ ...toTransactionInput(row), ownAddress: row.ownAddress });
     } else {
       transaction?.outputs.push({
         script: row.script,
@@ -68,13 +63,4 @@ export async function readWalletTransactions(
     }
   }
   return transactions;
-}
-
-function toInput(row: InputRow, ownAddress: string | null): WalletInput {
-  const { previousTxid, previousVout, script, valueSats } = row;
-  return {
-    outpoint: { txid: previousTxid, vout: previousVout },
-    previousOutput: script === null || valueSats === null ? null : { script, valueSats },
-    ownAddress,
-  };
 }

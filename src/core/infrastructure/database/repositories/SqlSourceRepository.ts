@@ -1,7 +1,7 @@
-import type { SourceRepository } from '../../application/ports/sourceRepository';
-import type { Finding } from '../../domain/privacy/types';
-import type { SavedSource, SourceMode } from '../../domain/source/types';
-import type { Database } from './Database';
+import type { SourceRepository } from '../../../application/ports/sourceRepository';
+import type { Finding } from '../../../domain/privacy/types';
+import type { SavedSource, SourceMode } from '../../../domain/source/types';
+import type { Database } from '../Database';
 
 interface SourceRow {
   readonly mode: SourceMode;

@@ -1,7 +1,7 @@
-import type { LinkData, LinkQueries } from '../../application/ports/linkQueries';
-import type { SpendingTransaction } from '../../domain/privacy/AddressClusters';
-import type { AddressNote, LinkUtxo } from '../../domain/privacy/linkCheck';
-import type { Database, SqlExecutor } from './Database';
+import type { LinkData, LinkQueries } from '../../../application/ports/linkQueries';
+import type { SpendingTransaction } from '../../../domain/privacy/AddressClusters';
+import type { AddressNote, LinkUtxo } from '../../../domain/privacy/linkCheck';
+import type { Database, SqlExecutor } from '../Database';
 
 export class SqlLinkQueries implements LinkQueries {
   constructor(private readonly database: Database) {}
@@ -22,18 +22,22 @@ async function loadSpendingTransactions(
   executor: SqlExecutor,
   walletId: string,
 ): Promise<SpendingTransaction[]> {
-  const rows = await executor.query<{ inputCount: number; ownInputCount: number; list: string }>(
+  const rows = await executor.query<{
+    inputCount: number;
+    ownInputCount: number;
+    addressList: string;
+  }>(
     `SELECT t.input_count AS inputCount, t.own_input_count AS ownInputCount,
       (SELECT group_concat(io.own_address, ' ') FROM transaction_io io
-        WHERE io.wallet_id = t.wallet_id AND io.txid = t.txid) AS list
+        WHERE io.wallet_id = t.wallet_id AND io.txid = t.txid) AS addressList
     FROM transactions t
     WHERE t.wallet_id = ? AND t.own_input_count > 0`,
     [walletId],
   );
-  return rows.map(({ inputCount, ownInputCount, list }) => ({
+  return rows.map(({ inputCount, ownInputCount, addressList }) => ({
     inputCount,
     ownInputCount,
-    ownAddresses: list.split(' '),
+    ownAddresses: addressList.split(' '),
   }));
 }
 

@@ -1,10 +1,11 @@
-import type { NoteRepository } from '../../application/ports/noteRepository';
-import { LABEL_TYPES, type LabelRecord, type LabelType } from '../../domain/notes/bip329';
-import type { MatchedLabel } from '../../domain/notes/labelImportPlan';
-import type { Note, NoteTarget } from '../../domain/notes/types';
-import { IS_WATCHED_ADDRESS } from './addressItemSql';
-import type { Database } from './Database';
-import { upsertRows } from './sqlHelpers';
+import type { NoteRepository } from '../../../application/ports/noteRepository';
+import { LABEL_TYPES, type LabelRecord, type LabelType } from '../../../domain/notes/bip329';
+import type { MatchedLabel } from '../../../domain/notes/labelImportPlan';
+import type { Note, NoteTarget } from '../../../domain/notes/types';
+import type { Database } from '../Database';
+import { toListParameter, upsertRows } from '../sqlHelpers';
+import { IS_WATCHED_ADDRESS } from '../statements/addressItemSql';
+import { SELECT_NOTES } from '../statements/noteSql';
 
 const JOIN_OWN_IO = `
   CROSS JOIN transaction_io io ON io.wallet_id = ? AND io.txid = substr(refs.value, 1, 64)
@@ -42,8 +43,7 @@ export class SqlNoteRepository implements NoteRepository {
 
   listNotes(walletId: string): Promise<Note[]> {
     return this.database.query<Note>(
-      `SELECT wallet_id AS walletId, ref_type AS refType, ref_id AS refId, text
-      FROM notes WHERE wallet_id = ? ORDER BY ref_type, ref_id`,
+      `${SELECT_NOTES} WHERE wallet_id = ? ORDER BY ref_type, ref_id`,
       [walletId],
     );
   }
@@ -91,7 +91,7 @@ export class SqlNoteRepository implements NoteRepository {
     const recordsOfType = records.filter(record => record.type === type);
     const rows = await this.database.query<Omit<NoteTarget, 'walletId'> & { refIndex: number }>(
       `${MATCH_STATEMENTS[type]} ORDER BY refIndex`,
-      [JSON.stringify(recordsOfType.map(record => record.ref)), walletId],
+      [toListParameter(recordsOfType.map(record => record.ref)), walletId],
     );
     return rows.flatMap(({ refIndex, refType, refId }) => {
       const record = recordsOfType[refIndex];

@@ -2,22 +2,23 @@ import type {
   ActivityFilter,
   ActivityQueries,
   TransactionListItem,
-} from '../../application/ports/activityQueries';
-import type { PageRequest } from '../../application/ports/page';
-import type { SqlValue } from '../../application/ports/storage';
+} from '../../../application/ports/activityQueries';
+import type { PageRequest } from '../../../application/ports/page';
+import type { SqlValue } from '../../../application/ports/storage';
 import {
   computeBalanceHistory,
   type BalanceHistoryEntry,
-} from '../../domain/charts/balanceHistory';
-import type { Database } from './Database';
+} from '../../../domain/charts/balanceHistory';
+import type { Database } from '../Database';
 import {
   toTransactionListItem,
   TRANSACTION_ITEM_COLUMNS,
   TRANSACTION_ITEM_JOINS,
   type TransactionItemRow,
-} from './transactionItemSql';
+} from '../statements/transactionItemSql';
+import { listWalletIds } from '../statements/walletSql';
 
-/** The `sort_height` of a mempool transaction. */
+/** The `sort_height` that the schema generates for a null `block_height`. */
 const MEMPOOL_SORT_HEIGHT = 2147483647;
 
 const FILTER_CONDITIONS: Readonly<Record<ActivityFilter, string>> = {
@@ -51,9 +52,9 @@ export class SqlActivityQueries implements ActivityQueries {
   }
 
   async listRecentTransactions(limit: number): Promise<TransactionListItem[]> {
-    const wallets = await this.database.query<{ id: string }>('SELECT id FROM wallets');
+    const walletIds = await listWalletIds(this.database);
     const pages = await Promise.all(
-      wallets.map(({ id }) => this.listTransactions(id, 'all', { offset: 0, limit })),
+      walletIds.map(walletId => this.listTransactions(walletId, 'all', { offset: 0, limit })),
     );
     // Heights of different networks are not comparable, so times order the merged list.
     return pages

@@ -1,8 +1,8 @@
-import type { CertificateRepository } from '../../application/ports/certificateRepository';
-import type { CertificateRecord } from '../../domain/source/certificateTrust';
-import { formatEndpoint } from '../../domain/source/endpoint';
-import type { Endpoint } from '../../domain/source/types';
-import type { Database } from './Database';
+import type { CertificateRepository } from '../../../application/ports/certificateRepository';
+import type { CertificateRecord } from '../../../domain/source/certificateTrust';
+import { formatEndpoint } from '../../../domain/source/endpoint';
+import type { Endpoint } from '../../../domain/source/types';
+import type { Database } from '../Database';
 
 function toParameters(endpoint: Endpoint, record: CertificateRecord): [string, string | null] {
   return [formatEndpoint(endpoint), record.kind === 'pinned' ? record.sha256 : null];

@@ -1,6 +1,6 @@
-import type { PreferenceRepository } from '../../application/ports/preferenceRepository';
-import type { DisplayUnit, Preferences } from '../../domain/preferences';
-import type { Database } from './Database';
+import type { PreferenceRepository } from '../../../application/ports/preferenceRepository';
+import type { DisplayUnit, Preferences } from '../../../domain/preferences';
+import type { Database } from '../Database';
 
 interface PreferenceRow {
   readonly unit: DisplayUnit;

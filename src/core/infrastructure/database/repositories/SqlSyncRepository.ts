@@ -4,13 +4,14 @@ import type {
   SyncCheckpoint,
   SyncRepository,
   WalletUpdate,
-} from '../../application/ports/syncRepository';
-import type { AddressChain } from '../../domain/descriptor/types';
-import type { Block, Outpoint, WalletTransaction } from '../../domain/transaction/types';
-import type { Database } from './Database';
-import { IN_LIST, insertRows, queryInChunks, queryInPages, toListParameter } from './sqlHelpers';
-import { readWalletTransactions } from './walletTransactionReads';
-import { upsertAddresses, writeWalletUpdate } from './walletUpdateWrites';
+} from '../../../application/ports/syncRepository';
+import type { AddressChain } from '../../../domain/descriptor/types';
+import type { Block, Outpoint, WalletTransaction } from '../../../domain/transaction/types';
+import type { Database } from '../Database';
+import { IN_LIST, insertRows, queryInChunks, queryInPages, toListParameter } from '../sqlHelpers';
+import { upsertAddresses } from '../statements/addressWrites';
+import { readWalletTransactions } from '../statements/walletTransactionReads';
+import { writeWalletUpdate } from '../statements/walletUpdateWrites';
 
 type AddressRow = Omit<StoredAddress, 'wasUsed'> & { wasUsed: number };
 
@@ -73,7 +74,7 @@ export class SqlSyncRepository implements SyncRepository {
          CROSS JOIN transaction_io AS io INDEXED BY transaction_io_by_outpoint
          WHERE io.wallet_id = ? AND io.previous_txid = outpoint.value ->> 'txid'
            AND io.previous_vout = outpoint.value ->> 'vout'`,
-        [JSON.stringify(chunk), walletId],
+        [toListParameter(chunk), walletId],
       ),
     );
   }

@@ -1,8 +1,8 @@
-import type { UtxoListItem } from '../../application/ports/utxoQueries';
-import type { Network } from '../../domain/descriptor/types';
-import { isDust } from '../../domain/privacy/walletFindings';
-import { countConfirmations, isImmatureCoinbase } from '../../domain/transaction/confirmations';
-import type { Utxo } from '../../domain/transaction/types';
+import type { UtxoListItem } from '../../../application/ports/utxoQueries';
+import type { Network } from '../../../domain/descriptor/types';
+import { isDust } from '../../../domain/privacy/walletFindings';
+import { countConfirmations, isImmatureCoinbase } from '../../../domain/transaction/confirmations';
+import type { Utxo } from '../../../domain/transaction/types';
 import { IS_REUSED_ADDRESS } from './addressItemSql';
 
 export interface UtxoItemRow extends Utxo {

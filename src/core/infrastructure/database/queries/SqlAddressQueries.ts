@@ -1,14 +1,14 @@
-import type { AddressListItem, AddressQueries } from '../../application/ports/addressQueries';
-import type { PageRequest } from '../../application/ports/page';
-import type { SqlValue } from '../../application/ports/storage';
-import type { AddressChain } from '../../domain/descriptor/types';
+import type { AddressListItem, AddressQueries } from '../../../application/ports/addressQueries';
+import type { PageRequest } from '../../../application/ports/page';
+import type { SqlValue } from '../../../application/ports/storage';
+import type { AddressChain } from '../../../domain/descriptor/types';
+import type { Database } from '../Database';
 import {
   IS_WATCHED_ADDRESS,
   SELECT_ADDRESS_ITEMS,
   toAddressListItem,
   type AddressItemRow,
-} from './addressItemSql';
-import type { Database } from './Database';
+} from '../statements/addressItemSql';
 
 export class SqlAddressQueries implements AddressQueries {
   constructor(private readonly database: Database) {}

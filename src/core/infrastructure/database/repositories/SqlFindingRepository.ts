@@ -3,11 +3,11 @@ import type {
   FindingGroupKey,
   FindingItem,
   FindingRepository,
-} from '../../application/ports/findingRepository';
-import type { PageRequest } from '../../application/ports/page';
-import type { FindingKind } from '../../domain/privacy/types';
-import { IS_REUSED_ADDRESS } from './addressItemSql';
-import type { Database } from './Database';
+} from '../../../application/ports/findingRepository';
+import type { PageRequest } from '../../../application/ports/page';
+import type { FindingKind } from '../../../domain/privacy/types';
+import type { Database } from '../Database';
+import { IS_REUSED_ADDRESS } from '../statements/addressItemSql';
 
 type GroupRow = Omit<FindingGroup, 'isReviewed'> & { readonly isReviewed: number };
 type FindingFlag = 'isReviewed' | 'hasForeignInputs' | 'isOnReusedAddress';

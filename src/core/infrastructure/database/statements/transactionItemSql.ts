@@ -1,11 +1,11 @@
-import type { TransactionListItem } from '../../application/ports/activityQueries';
-import type { Network } from '../../domain/descriptor/types';
+import type { TransactionListItem } from '../../../application/ports/activityQueries';
+import type { Network } from '../../../domain/descriptor/types';
 import {
   classifyTransaction,
   identifyFeePayer,
   type PeerShare,
-} from '../../domain/transaction/classifyTransaction';
-import { countConfirmations, isImmatureCoinbase } from '../../domain/transaction/confirmations';
+} from '../../../domain/transaction/classifyTransaction';
+import { countConfirmations, isImmatureCoinbase } from '../../../domain/transaction/confirmations';
 
 export interface TransactionItemRow {
   readonly walletId: string;
@@ -47,7 +47,7 @@ export const TRANSACTION_ITEM_JOINS = `
   LEFT JOIN blocks b ON b.wallet_id = t.wallet_id AND b.height = t.block_height
   LEFT JOIN notes n ON n.wallet_id = t.wallet_id AND n.ref_type = 'tx' AND n.ref_id = t.txid`;
 
-/** Selects `TransactionItemRow`s. Append a WHERE clause on `t` (transactions) or `n` (notes). */
+/** Selects `TransactionItemRow`s. Append a WHERE clause on `t` (transactions). */
 export const SELECT_TRANSACTION_ITEMS = `
   SELECT ${TRANSACTION_ITEM_COLUMNS} FROM transactions t ${TRANSACTION_ITEM_JOINS}`;
 
