@@ -128,7 +128,7 @@ export class AddressLookupService {
         onProgress?.({ derivedCount, totalCount });
         const length = Math.min(BATCH_SIZE, endIndex - start);
         const indexes = Array.from({ length }, (_, offset) => start + offset);
-        const batch = await this.deriveAndStore(wallet.id, indexes, deriveAddress);
+        const batch = await this.deriveAndStoreAddresses(wallet.id, indexes, deriveAddress);
         derivedCount += length;
         const derived = batch.find(candidate => candidate.script === script);
         if (derived) {
@@ -139,7 +139,7 @@ export class AddressLookupService {
     return null;
   }
 
-  private async deriveAndStore(
+  private async deriveAndStoreAddresses(
     walletId: string,
     indexes: readonly number[],
     deriveAddress: (index: number) => DerivedAddress,

@@ -7,7 +7,7 @@ type BlockId = Pick<Block, 'height' | 'hash'>;
 const FIRST_REORG_BATCH_SIZE = 6;
 
 /**
- * Collects the tip and the blocks that are missing or were reorganised. Headers are checked apart
+ * Collects the tip and the blocks that are missing or were reorganized. Headers are checked apart
  * from histories, because a reorg at the same height leaves every status unchanged.
  */
 export class BlockTracker {
@@ -27,7 +27,7 @@ export class BlockTracker {
     this.headerRequests.set(tip.height, this.initialTip);
     const { tipHeight: height, tipHash: hash } = this.context.wallet;
     if (height !== null && hash !== null && !(await this.isOnChain({ height, hash }, tip))) {
-      await this.replaceReorganisedBlocks(tip);
+      await this.replaceReorganizedBlocks(tip);
     }
   }
 
@@ -59,7 +59,7 @@ export class BlockTracker {
     const newerBlocks = [...storedBlocks, ...this.changedBlocks.values()].filter(
       block => block.height > tip.height && block.height <= newTip.height,
     );
-    await Promise.all(newerBlocks.map(block => this.replaceIfReorganised(block)));
+    await Promise.all(newerBlocks.map(block => this.replaceIfReorganized(block)));
     return newTip;
   }
 
@@ -78,7 +78,7 @@ export class BlockTracker {
   }
 
   /** Walks down in doubling batches. Each block commits to all lower ones, so a match ends it. */
-  private async replaceReorganisedBlocks(tip: BlockHeader): Promise<void> {
+  private async replaceReorganizedBlocks(tip: BlockHeader): Promise<void> {
     const { repository, wallet } = this.context;
     const storedBlocks = await repository.loadBlocks(wallet.id);
     const uncheckedBlocks = storedBlocks.filter(block => block.height <= tip.height);
@@ -89,12 +89,12 @@ export class BlockTracker {
       size *= 2
     ) {
       const batch = uncheckedBlocks.splice(-size);
-      const results = await Promise.all(batch.map(block => this.replaceIfReorganised(block)));
+      const results = await Promise.all(batch.map(block => this.replaceIfReorganized(block)));
       isLowestReplaced = results[0] === true;
     }
   }
 
-  private async replaceIfReorganised(block: Block): Promise<boolean> {
+  private async replaceIfReorganized(block: Block): Promise<boolean> {
     const header = await this.getHeader(block.height);
     if (header.hash !== block.hash) {
       this.changedBlocks.set(block.height, header);

@@ -1,5 +1,5 @@
 /** A side with more entries than this is folded. */
-export const MAXIMUM_BAND_COUNT = 5;
+const MAXIMUM_BAND_COUNT = 5;
 const SEPARATE_ENTRY_COUNT = 3;
 
 const MINIMUM_BAND_THICKNESS = 1.5;

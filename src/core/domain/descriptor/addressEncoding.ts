@@ -1,4 +1,4 @@
-import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
+import { fromHex, toHex } from '@exodus/bytes/hex.js';
 import { bech32, bech32m } from '@scure/base';
 import { OP, Script } from '@scure/btc-signer/script.js';
 import { AppError } from '../errors/AppError';
@@ -33,7 +33,7 @@ function selectBech32Variant(witnessVersion: number): typeof bech32 {
 }
 
 function encodeWitnessAddress(scriptHex: string, network: Network): string | null {
-  const script = hexToBytes(scriptHex);
+  const script = fromHex(scriptHex);
   const [opcode = OP.OP_0, programLength] = script;
   const program = script.subarray(2);
   if (programLength !== program.length) {
@@ -52,7 +52,7 @@ export function encodeAddress(scriptHex: string, network: Network): string | nul
   for (const { prefix, suffix, versions } of BASE58_TEMPLATES) {
     const hash = scriptHex.slice(prefix.length, prefix.length + HASH_HEX_LENGTH);
     if (scriptHex === prefix + hash + suffix) {
-      return encodeBase58Check(hexToBytes(versions[network] + hash));
+      return encodeBase58Check(fromHex(versions[network] + hash));
     }
   }
   return null;
@@ -73,14 +73,14 @@ function decodeWitnessAddress(text: string): DecodedAddress | null {
     const isValidVersion =
       version <= MAX_WITNESS_VERSION && variant === selectBech32Variant(version);
     if (network && program && isValidVersion) {
-      return { script: bytesToHex(Script.encode([version, program])), network };
+      return { script: toHex(Script.encode([version, program])), network };
     }
   }
   return null;
 }
 
 function decodeBase58Address(text: string): DecodedAddress | null {
-  const payload = bytesToHex(decodeBase58Check(text) ?? new Uint8Array());
+  const payload = toHex(decodeBase58Check(text) ?? new Uint8Array());
   for (const { prefix, suffix, versions } of BASE58_TEMPLATES) {
     const network = NETWORKS.find(name => payload.startsWith(versions[name]));
     if (network) {

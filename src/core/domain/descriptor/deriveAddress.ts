@@ -1,4 +1,4 @@
-import { bytesToHex } from '@noble/hashes/utils.js';
+import { toHex } from '@exodus/bytes/hex.js';
 import { computeScriptHash } from '../transaction/hashes';
 import { encodeAddress } from './addressEncoding';
 import { deriveChildNode, deriveNodeAtPath, type PublicNode } from './childKey';
@@ -47,7 +47,7 @@ export function createAddressDeriver(
       throw new RangeError(`index must be an integer in 0..2^31-1, received ${index}`);
     }
     const scriptBytes = deriveScript(index);
-    const script = bytesToHex(scriptBytes);
+    const script = toHex(scriptBytes);
     const address = encodeAddress(script, descriptor.network);
     if (address === null) {
       throw new Error(`script of type ${descriptor.scriptType} has no address encoding`);

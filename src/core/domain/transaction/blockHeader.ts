@@ -2,7 +2,7 @@ import { fromHex } from '@exodus/bytes/hex.js';
 import { createView } from '@noble/hashes/utils.js';
 import type { Network } from '../descriptor/types';
 import { AppError } from '../errors/AppError';
-import { computeIdentifier, toDisplayHex } from './hashes';
+import { computeDoubleSha256Hex, toDisplayHex } from './hashes';
 import type { BlockHeader } from './types';
 
 const PREVIOUS_HASH_OFFSET = 4;
@@ -46,7 +46,7 @@ export function decodeBlockHeader(headerHex: string, height: number): BlockHeade
   const bytes = fromHex(headerHex);
   return {
     height,
-    hash: computeIdentifier(bytes),
+    hash: computeDoubleSha256Hex(bytes),
     previousHash: toDisplayHex(bytes.subarray(PREVIOUS_HASH_OFFSET, MERKLE_ROOT_OFFSET)),
     time: createView(bytes).getUint32(TIME_OFFSET, true),
   };

@@ -1,7 +1,7 @@
 import { fromHex, toHex } from '@exodus/bytes/hex.js';
 import { RawOldTx, RawTx } from '@scure/btc-signer/script.js';
 import { AppError } from '../errors/AppError';
-import { computeIdentifier } from './hashes';
+import { computeDoubleSha256Hex } from './hashes';
 import type { Transaction, TransactionInput } from './types';
 
 const COINBASE_PREVIOUS_TXID = '0'.repeat(64);
@@ -39,7 +39,7 @@ function decodeTransaction(bytes: Uint8Array): Transaction {
   }));
   const isCoinbase = inputs.length === 1 && inputs[0]?.outpoint.txid === COINBASE_PREVIOUS_TXID;
   return {
-    txid: computeIdentifier(strippedBytes),
+    txid: computeDoubleSha256Hex(strippedBytes),
     vsize: Math.ceil(weight / WITNESS_SCALE_FACTOR),
     isCoinbase,
     inputs: isCoinbase ? [] : inputs,

@@ -7,7 +7,7 @@ export function toDisplayHex(hash: Uint8Array): string {
 }
 
 /** Returns the double SHA-256 of `bytes` in display order: a txid or a block hash. */
-export function computeIdentifier(bytes: Uint8Array): string {
+export function computeDoubleSha256Hex(bytes: Uint8Array): string {
   return toDisplayHex(sha256(sha256(bytes)));
 }
 

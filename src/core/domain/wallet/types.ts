@@ -1,4 +1,4 @@
-import type { DerivedAddress, Network, ScriptType } from '../descriptor/types';
+import type { Network, ScriptType } from '../descriptor/types';
 import type { ErrorRecord } from '../errors/AppError';
 
 export type WalletKind = 'descriptor' | 'xpub';
@@ -40,11 +40,4 @@ export interface Wallet extends Balance {
   /** Addresses with a lower index are watched. Stored addresses past it are only a cache. */
   readonly receiveAddressCount: number;
   readonly changeAddressCount: number;
-}
-
-export interface WalletAddress extends DerivedAddress {
-  readonly isUsed: boolean;
-  /** The number of outputs that pay the address. */
-  readonly receiveCount: number;
-  readonly balanceSats: number;
 }

@@ -1,4 +1,4 @@
-import { bytesToHex } from '@noble/hashes/utils.js';
+import { toHex } from '@exodus/bytes/hex.js';
 import type { DeviceServices } from '../../application/ports/deviceServices';
 import type { SqlRow } from '../../application/ports/storage';
 import { AppError } from '../../domain/errors/AppError';
@@ -42,7 +42,7 @@ async function getOrCreateKey({ keyStore, getRandomBytes }: StorageServices): Pr
   if (storedKey !== null) {
     return storedKey;
   }
-  const newKey = bytesToHex(getRandomBytes(KEY_BYTE_COUNT));
+  const newKey = toHex(getRandomBytes(KEY_BYTE_COUNT));
   await keyStore.writeKey(newKey).catch(throwKeyStoreError);
   const writtenKey = await keyStore.readKey().catch(throwKeyStoreError);
   return writtenKey === newKey ? newKey : throwKeyStoreError();

@@ -1,5 +1,6 @@
 import { AppError } from '../../domain/errors/AppError';
 import type { SourceErrorCode } from '../../domain/errors/sourceErrorCodes';
+import { isRecord } from './isRecord';
 
 const MAX_SERVER_TEXT_LENGTH = 200;
 
@@ -22,10 +23,6 @@ const ERROR_CODES_BY_MESSAGE: readonly (readonly [RegExp, SourceErrorCode])[] = 
 
 /** The code under which ElectrumX and romanz/electrs forward an error of Bitcoin Core. */
 const DAEMON_ERROR = 2;
-
-export function isRecord(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
 
 /** `method` is null for an error that names no request. The server's text is never shown. */
 export function classifyServerError(error: unknown, method: string | null): AppError {

@@ -1,7 +1,8 @@
 import type { UnspentOutput } from '../../application/ports/chainSource';
 import { decodeBlockHeader } from '../../domain/transaction/blockHeader';
 import type { BlockHeader, HistoryEntry } from '../../domain/transaction/types';
-import { createMalformedError, isRecord } from './electrumErrors';
+import { createMalformedError } from './electrumErrors';
+import { isRecord } from './isRecord';
 
 // These checks run on Hermes for every entry of every history, so they use no schema library.
 

@@ -1,5 +1,5 @@
+import { toHex } from '@exodus/bytes/hex.js';
 import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex } from '@noble/hashes/utils.js';
 import type { CertificateRepository } from '../../application/ports/certificateRepository';
 import type { PeerCertificate } from '../../application/ports/socket';
 import { createCertificateError } from '../../domain/source/certificateProblem';
@@ -12,7 +12,7 @@ export async function verifyCertificate(
   { certificateDer, systemTrusted }: PeerCertificate,
   certificateRepository: CertificateRepository,
 ): Promise<void> {
-  const fingerprint = bytesToHex(sha256(certificateDer));
+  const fingerprint = toHex(sha256(certificateDer));
   const record = await certificateRepository.getRecord(endpoint);
   const decision = decideCertificateTrust(record, { sha256: fingerprint, systemTrusted });
   if (decision !== 'trusted') {

@@ -1,4 +1,5 @@
-import { bytesToHex, concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { toHex } from '@exodus/bytes/hex.js';
+import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { RandomBytesGenerator } from '../../application/ports/deviceServices';
 import type { Socket } from '../../application/ports/socket';
 import { AppError } from '../../domain/errors/AppError';
@@ -43,8 +44,8 @@ export async function negotiateSocksSession(
     throw new AppError('proxy_login_required', `the proxy selected method ${method}`);
   }
 
-  const username = bytesToHex(getRandomBytes(CREDENTIAL_BYTE_COUNT));
-  const password = bytesToHex(getRandomBytes(CREDENTIAL_BYTE_COUNT));
+  const username = toHex(getRandomBytes(CREDENTIAL_BYTE_COUNT));
+  const password = toHex(getRandomBytes(CREDENTIAL_BYTE_COUNT));
   socket.write(
     concatBytes(
       Uint8Array.of(PASSWORD_SUBNEGOTIATION_VERSION),

@@ -1,5 +1,6 @@
+import { fromHex } from '@exodus/bytes/hex.js';
 import { concatBytes } from '@noble/hashes/utils.js';
-import { base32nopad, hex } from '@scure/base';
+import { base32nopad } from '@scure/base';
 import { Inflate, strFromU8 } from 'fflate';
 import { AppError } from '../../errors/AppError';
 import { assertImportSize } from '../limits';
@@ -40,7 +41,7 @@ function inflateWithinLimit(compressed: Uint8Array): Uint8Array {
 }
 
 function decodePayload(encoding: string, content: string): Uint8Array {
-  const bytes = encoding === 'H' ? hex.decode(content) : base32nopad.decode(content);
+  const bytes = encoding === 'H' ? fromHex(content) : base32nopad.decode(content);
   assertImportSize(bytes.length);
   return encoding === 'Z' ? inflateWithinLimit(bytes) : bytes;
 }

@@ -1,5 +1,5 @@
+import { toHex } from '@exodus/bytes/hex.js';
 import type { CBORType } from '@levischuck/tiny-cbor';
-import { bytesToHex } from '@noble/hashes/utils.js';
 import { isHardened, parseChildNumber } from '../../descriptor/derivationPath';
 import { encodeExtendedPublicKey } from '../../descriptor/extendedKey';
 import { AppError } from '../../errors/AppError';
@@ -95,7 +95,7 @@ export function formatUrKey(item: CBORType, masterFingerprint: number): string {
     case HD_KEY_TAG:
       return formatHdKey(item, masterFingerprint);
     case EC_KEY_TAG:
-      return bytesToHex(readBytes(readMap(item).get(KEY_FIELDS.keyData)));
+      return toHex(readBytes(readMap(item).get(KEY_FIELDS.keyData)));
     case ADDRESS_TAG:
       throw new AppError('address_unsupported', 'UR item is an address');
     default:

@@ -1,5 +1,5 @@
+import { toHex } from '@exodus/bytes/hex.js';
 import type { CBORType } from '@levischuck/tiny-cbor';
-import { bytesToHex } from '@noble/hashes/utils.js';
 import { fillKeyPlaceholders } from '../descriptorTemplate';
 import {
   createStructureError,
@@ -33,7 +33,7 @@ export const DESCRIPTOR_FIELDS = { source: 1, keys: 2, name: 3, note: 4 } as con
 
 function formatOperands(name: string, content: CBORType, masterFingerprint: number): string {
   if (name === 'raw') {
-    return bytesToHex(readBytes(content));
+    return toHex(readBytes(content));
   }
   if (name !== 'multi' && name !== 'sortedmulti') {
     return formatScript(content, masterFingerprint);

@@ -76,17 +76,17 @@ function findAnnotations(item: CBORType): { label?: string; note?: string } {
 }
 
 /** A name needs a container, for which Specter's JSON is the simplest that the importer reads. */
-function annotate(descriptor: string, item: CBORType): string {
+function annotateDescriptor(descriptor: string, item: CBORType): string {
   const { label, note } = findAnnotations(item);
   return label || note ? JSON.stringify({ label, note, descriptor }) : descriptor;
 }
 
 function formatKey(item: CBORType): string {
-  return annotate(formatUrKey(item, 0), item);
+  return annotateDescriptor(formatUrKey(item, 0), item);
 }
 
 function formatOutput(item: CBORType): string {
-  return annotate(formatUrOutput(item, 0), item);
+  return annotateDescriptor(formatUrOutput(item, 0), item);
 }
 
 function readAccount(item: CBORType): { masterFingerprint: number; entries: CBORType[] } {
