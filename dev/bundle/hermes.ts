@@ -1,8 +1,9 @@
 import { stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { createTemporaryDirectory } from '../node/createTemporaryDirectory';
+import { PROJECT_ROOT } from '../node/projectRoot';
 import { buildBundle } from './metro';
-import { PROJECT_ROOT, runProcess } from './runProcess';
-import { withTemporaryDirectory } from './temporaryDirectory';
+import { runProcess } from '../node/runProcess';
 
 const COMPILER_DIRECTORY = 'node_modules/hermes-compiler/hermesc';
 const VM_DIRECTORY = 'node_modules/hermes-engine-cli';
@@ -26,13 +27,12 @@ export async function compileToBytecode(code: string): Promise<number | null> {
   if (compiler === null) {
     return null;
   }
-  return withTemporaryDirectory(async directory => {
-    const sourceFile = path.join(directory, 'bundle.js');
-    const bytecodeFile = path.join(directory, 'bundle.hbc');
-    await writeFile(sourceFile, code);
-    await runProcess(compiler, ['-w', '-O', '-emit-binary', '-out', bytecodeFile, sourceFile]);
-    return (await stat(bytecodeFile)).size;
-  });
+  const directory = createTemporaryDirectory('bundle-');
+  const sourceFile = path.join(directory, 'bundle.js');
+  const bytecodeFile = path.join(directory, 'bundle.hbc');
+  await writeFile(sourceFile, code);
+  await runProcess(compiler, ['-w', '-O', '-emit-binary', '-out', bytecodeFile, sourceFile]);
+  return (await stat(bytecodeFile)).size;
 }
 
 /**
@@ -48,9 +48,8 @@ export async function runOnHermes(entryFile: string, prelude: string = ''): Prom
   }
   const globals = await buildBundle(GLOBALS_FILE, 'android');
   const program = await buildBundle(entryFile, 'android');
-  return withTemporaryDirectory(async directory => {
-    const sourceFile = path.join(directory, 'bundle.js');
-    await writeFile(sourceFile, `${globals.code}\n${prelude}\n${program.code}`);
-    return runProcess(vm, ['-w', '-O', '-Xmicrotask-queue', sourceFile]);
-  });
+  const directory = createTemporaryDirectory('bundle-');
+  const sourceFile = path.join(directory, 'bundle.js');
+  await writeFile(sourceFile, `${globals.code}\n${prelude}\n${program.code}`);
+  return runProcess(vm, ['-w', '-O', '-Xmicrotask-queue', sourceFile]);
 }

@@ -2,7 +2,7 @@ import { text as readText } from 'node:stream/consumers';
 import { deriveAddressAtIndex, listChains } from '../../src/core/domain/descriptor/deriveAddress';
 import type { AddressChain, Descriptor } from '../../src/core/domain/descriptor/types';
 import { parseWalletExport } from '../../src/core/domain/import/parseWalletExport';
-import { QrFrameAssembler } from '../../src/core/domain/import/qr/QrFrameAssembler';
+import { assembleFrames } from './assembleFrames';
 import { parseOptions, parseScriptTypeOption, type CommandResult } from './command';
 
 const PRINTED_INDEXES = [0, 1, 2];
@@ -19,7 +19,7 @@ export async function runParseCommand(args: string[]): Promise<CommandResult> {
   });
   const scriptType = parseScriptTypeOption(options['script-type']);
   const input = await readText(process.stdin);
-  const text = options.qr ? assembleFrames(input) : input;
+  const text = options.qr ? assembleFrames(listNonBlankLines(input)) : input;
   if (text === null) {
     return INCOMPLETE_SCAN;
   }
@@ -32,16 +32,8 @@ export async function runParseCommand(args: string[]): Promise<CommandResult> {
   return { exitCode: 0, output: { wallets } };
 }
 
-/** Returns null when the frames, one per line, end before the code is complete. */
-function assembleFrames(input: string): string | null {
-  const assembler = new QrFrameAssembler();
-  for (const frame of input.split(/\r?\n/).filter(line => line.trim() !== '')) {
-    const result = assembler.addFrame(frame);
-    if (result.status === 'complete') {
-      return result.text;
-    }
-  }
-  return null;
+function listNonBlankLines(text: string): string[] {
+  return text.split(/\r?\n/).filter(line => line.trim() !== '');
 }
 
 function listFirstAddresses(descriptor: Descriptor, chain: AddressChain): string[] {

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { selectGapLimit } from '../../src/core/application/import/selectGapLimit';
 import type { Services } from '../../src/core/application/services';
 import { deriveAddressAtIndex } from '../../src/core/domain/descriptor/deriveAddress';
 import { parseDescriptor } from '../../src/core/domain/descriptor/parseDescriptor';
@@ -7,7 +8,6 @@ import { parseWalletExport } from '../../src/core/domain/import/parseWalletExpor
 import type { WalletCandidate } from '../../src/core/domain/import/types';
 import { parseConnectionString } from '../../src/core/domain/source/connectionString';
 import type { Endpoint, SourceConfig } from '../../src/core/domain/source/types';
-import { DEFAULT_GAP_LIMIT } from '../../src/core/domain/wallet/walletRules';
 import { createSqlCipherFile } from '../node/createSqlCipherFile';
 import { openNodeServices } from '../node/openNodeServices';
 import {
@@ -89,7 +89,7 @@ async function findOrAddWallet(
     const wallet = await wallets.addWallet({
       label: candidate.name ?? `Wallet ${storedWallets.length + 1}`,
       candidate,
-      gapLimit: gapLimit ?? candidate.proposedGapLimit ?? DEFAULT_GAP_LIMIT,
+      gapLimit: selectGapLimit(candidate, gapLimit),
     });
     return wallet.id;
   }

@@ -56,7 +56,7 @@ export class FakeConnector {
   }
 }
 
-export class FakeChainSource implements ChainSource {
+class FakeChainSource implements ChainSource {
   readonly genesisHash: string;
   private readonly chain: FakeChain;
   private readonly changeListeners = new Map<string, Set<() => void>>();

@@ -1,6 +1,6 @@
 import path from 'node:path';
-import { runProcess } from '../bundle/runProcess';
-import { withTemporaryDirectory } from '../bundle/temporaryDirectory';
+import { createTemporaryDirectory } from '../node/createTemporaryDirectory';
+import { runProcess } from '../node/runProcess';
 
 /** The default is the file of Debian's package libzxing-core-java. */
 const ZXING_JAR = process.env.ZXING_JAR ?? '/usr/share/java/core.jar';
@@ -18,7 +18,7 @@ async function checkScanner(outputDirectory: string): Promise<void> {
   process.stdout.write(await runProcess('java', ['-cp', classPath, 'QrFrameDecoderCheck']));
 }
 
-withTemporaryDirectory(checkScanner).catch((error: Error) => {
+checkScanner(createTemporaryDirectory('scanner-')).catch((error: Error) => {
   console.error(error.message);
   process.exitCode = 1;
 });

@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
-import { listFiles, PROJECT_ROOT, readJson, readText } from './projectFiles';
+import { PROJECT_ROOT } from '../../dev/node/projectRoot';
+import { listFiles, readJson, readText } from './projectFiles';
 
 const NATIVE_PACKAGES = [
   '@op-engineering/op-sqlite',

@@ -1,8 +1,7 @@
 import { XMLParser } from 'fast-xml-parser';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
-
-export const PROJECT_ROOT = path.resolve(__dirname, '../..');
+import { PROJECT_ROOT } from '../../dev/node/projectRoot';
 
 // Every `file` and `directory` below is relative to the project root.
 

@@ -1,7 +1,6 @@
 import { deriveAddressAtIndex } from '../../src/core/domain/descriptor/deriveAddress';
 import { AppError } from '../../src/core/domain/errors/AppError';
 import { parseWalletExport } from '../../src/core/domain/import/parseWalletExport';
-import { QrFrameAssembler } from '../../src/core/domain/import/qr/QrFrameAssembler';
 
 /** Returns the code of the `AppError` that `operation` throws, or null. Rethrows other errors. */
 export function getErrorCode(operation: () => unknown): string | null {
@@ -25,16 +24,4 @@ export function importFirstAddresses(text: string, chain: any = 'receive'): stri
   return parseWalletExport(text).candidates.map(
     ({ descriptor }) => deriveAddressAtIndex(descriptor, chain, 0).address,
   );
-}
-
-/** Returns the text at the first frame that completes the code, or null when none does. */
-export function scanFrames(frames: readonly string[]): string | null {
-  const assembler = new QrFrameAssembler();
-  for (const frame of frames) {
-    const result = assembler.addFrame(frame);
-    if (result.status === 'complete') {
-      return result.text;
-    }
-  }
-  return null;
 }

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { NavigationContainer, StackActions } from '@react-navigation/native';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { createFakeDeviceServices } from '../../dev/fakes/createFakeDeviceServices';
+import { createOwnSource } from '../../dev/fakes/createOwnSource';
 import { FakeChain } from '../../dev/fakes/FakeChain';
 import { FakeConnector } from '../../dev/fakes/FakeChainSource';
 import type { FakeElectrumServer } from '../../dev/fakes/FakeElectrumServer';
@@ -23,13 +24,7 @@ import { LaunchScreen } from '../../src/presentation/screens/startup/LaunchScree
 
 const POLL_OPTIONS = { interval: 5 };
 
-export const OWN_SOURCE: SourceConfig = {
-  mode: 'own',
-  host: '127.0.0.1',
-  port: 50001,
-  useTls: false,
-  proxy: null,
-};
+export const OWN_SOURCE = createOwnSource({ host: '127.0.0.1', port: 50001 });
 
 /** A `SampleWallet` fits, as does `{ label, keyText }`. */
 type WalletSeed = { label: string; gapLimit?: number; scriptType?: ScriptType } & (

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { readWalletState, type WalletState } from '../../dev/cli/readWalletState';
 import { computeWalletState } from '../../dev/fakes/computeWalletState';
+import { createOwnSource } from '../../dev/fakes/createOwnSource';
 import { FakeChain } from '../../dev/fakes/FakeChain';
 import {
   FakeElectrumServer,
@@ -64,12 +65,7 @@ export class SyncHarness {
     const harness = new SyncHarness(server, databasePath);
     await harness.openServices();
     addCleanup(() => harness.services.close());
-    await harness.services.source.saveSource({
-      ...server.endpoint,
-      mode: 'own',
-      useTls: false,
-      proxy: null,
-    });
+    await harness.services.source.saveSource(createOwnSource(server.endpoint));
     return harness;
   }
 

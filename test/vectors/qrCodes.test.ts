@@ -1,10 +1,6 @@
 import { createHash } from 'node:crypto';
-import {
-  getErrorCode,
-  getImportErrorCode,
-  importFirstAddresses,
-  scanFrames,
-} from '../support/importOutcomes';
+import { assembleFrames } from '../../dev/cli/assembleFrames';
+import { getErrorCode, getImportErrorCode, importFirstAddresses } from '../support/importOutcomes';
 import { computeReferenceFirstAddress, listKeysAsXpubs } from '../support/referenceDerivation';
 import { loadVectors } from './loadVectors';
 
@@ -14,7 +10,9 @@ const UNRECOGNIZED = 'import_unrecognized';
 
 function getScanOutcome(frames: string[]) {
   let addresses;
-  return getErrorCode(() => (addresses = importFirstAddresses(scanFrames(frames)))) ?? addresses;
+  return (
+    getErrorCode(() => (addresses = importFirstAddresses(assembleFrames(frames)))) ?? addresses
+  );
 }
 
 function deriveExpected({ expectedDescriptor }) {
@@ -95,7 +93,7 @@ describe('QR vectors', () => {
   it.each(CASES.filter(({ vector }) => vector.decodedSha256 && vector.fileType !== 'P'))(
     '$title decodes to the published bytes',
     ({ vector }) => {
-      const digest = createHash('sha256').update(scanFrames(vector.parts)).digest('hex');
+      const digest = createHash('sha256').update(assembleFrames(vector.parts)).digest('hex');
 
       expect(digest).toBe(vector.decodedSha256);
     },
@@ -106,11 +104,11 @@ describe('the 20-part UR', () => {
   const { parts } = loadVectors('ur-multipart-bytes').vectors[1];
 
   it('recovers parts 1 to 4 from the mixed parts', () => {
-    expect(scanFrames(parts.slice(4))).toBe(scanFrames(parts));
+    expect(assembleFrames(parts.slice(4))).toBe(assembleFrames(parts));
   });
 
   it('stays incomplete without part 5, which no mixed part covers', () => {
-    expect(scanFrames(parts.filter((_, index) => index !== 4))).toBeNull();
+    expect(assembleFrames(parts.filter((_, index) => index !== 4))).toBeNull();
   });
 });
 
@@ -118,7 +116,7 @@ describe('SeedSigner text exports', () => {
   const { staticQr, specterParts } = loadVectors('seedsigner-exports');
 
   it('joins the pMofN frames to the static text', () => {
-    expect(scanFrames(specterParts)).toBe(staticQr);
+    expect(assembleFrames(specterParts)).toBe(staticQr);
   });
 
   it('reports a lone cosigner', () => {

@@ -3,8 +3,8 @@ import '../../../src/polyfills';
 import { deriveAddressAtIndex } from '../../../src/core/domain/descriptor/deriveAddress';
 import { detectSecret } from '../../../src/core/domain/import/detectSecret';
 import { parseWalletExport } from '../../../src/core/domain/import/parseWalletExport';
-import { QrFrameAssembler } from '../../../src/core/domain/import/qr/QrFrameAssembler';
 import { decodeVerifiedTransaction } from '../../../src/core/domain/transaction/decodeTransaction';
+import { assembleFrames } from '../../cli/assembleFrames';
 import * as samples from './samples';
 
 const ENGLISH_PHRASE = `${'abandon '.repeat(11)}about`;
@@ -29,27 +29,16 @@ function importWallets(text: string): { name: string | null; firstAddress: strin
   }));
 }
 
-function assembleFrames(frames: readonly string[]): string {
-  const assembler = new QrFrameAssembler();
-  for (const frame of frames) {
-    const result = assembler.addFrame(frame);
-    if (result.status === 'complete') {
-      return result.text;
-    }
-  }
-  throw new Error(`message is incomplete after ${frames.length} frames`);
-}
-
 assertEqual('imports a zpub', importWallets(samples.BIP84_ZPUB), [
   { name: null, firstAddress: samples.BIP84_FIRST_ADDRESS },
 ]);
 assertEqual('imports a taproot descriptor', importWallets(samples.BIP86_DESCRIPTOR), [
   { name: null, firstAddress: samples.BIP86_FIRST_ADDRESS },
 ]);
-assertEqual('imports UR frames', importWallets(assembleFrames(samples.UR_FRAMES)), [
+assertEqual('imports UR frames', importWallets(assembleFrames(samples.UR_FRAMES) ?? ''), [
   { name: samples.WALLET_NAME, firstAddress: samples.BIP84_FIRST_ADDRESS },
 ]);
-assertEqual('imports BBQr frames', importWallets(assembleFrames(samples.BBQR_FRAMES)), [
+assertEqual('imports BBQr frames', importWallets(assembleFrames(samples.BBQR_FRAMES) ?? ''), [
   { name: samples.WALLET_NAME, firstAddress: samples.BIP84_FIRST_ADDRESS },
 ]);
 

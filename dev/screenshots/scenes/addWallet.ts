@@ -1,3 +1,4 @@
+import { assembleFrames } from '../../cli/assembleFrames';
 import { encodeUrFrames } from '../../fakes/qrFrames';
 import { EXPORTED_WALLETS, SAMPLE_EXPORTS } from '../../fakes/sampleExports';
 import { TEST_VECTOR_MASTER_XPUB, TEST_VECTOR_PHRASE } from '../../fakes/secretVectors';
@@ -25,7 +26,7 @@ async function submitKeyText(phone: PhoneDriver, label: string, keyText: string)
   await phone.tap('Show addresses');
 }
 
-async function scanFrames(phone: PhoneDriver, frames: string[], text: RegExp): Promise<void> {
+async function assembleFrames(phone: PhoneDriver, frames: string[], text: RegExp): Promise<void> {
   await phone.tap('Scan QR');
   await phone.showQrFrames(frames);
   await phone.waitForText(text);
@@ -130,11 +131,11 @@ const scannerScenes: Scene[] = [
   {
     name: 'add-wallet-scanner-progress',
     runSteps: phone =>
-      scanFrames(phone, encodeUrFrames(coldStorage.descriptor).slice(0, 2), /Hold still/),
+      assembleFrames(phone, encodeUrFrames(coldStorage.descriptor).slice(0, 2), /Hold still/),
   },
   {
     name: 'add-wallet-scanner-secret',
-    runSteps: phone => scanFrames(phone, [TEST_VECTOR_PHRASE], /looks like a secret/),
+    runSteps: phone => assembleFrames(phone, [TEST_VECTOR_PHRASE], /looks like a secret/),
   },
   {
     name: 'add-wallet-scanner-denied',

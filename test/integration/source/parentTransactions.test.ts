@@ -1,3 +1,4 @@
+import { createOwnSource } from '../../../dev/fakes/createOwnSource';
 import { FakeChain } from '../../../dev/fakes/FakeChain';
 import { GET_TRANSACTION, setUpWallet, startServer } from '../../support/syncHarness';
 
@@ -7,7 +8,7 @@ it('sends no parent txid to a server on another network', async () => {
   const txid = payReceiveIndex(0, 50_000);
   await syncOnce();
   const regtestServer = await startServer({ chain: new FakeChain({ network: 'regtest' }) });
-  await source.saveSource({ ...regtestServer.endpoint, mode: 'own', useTls: false, proxy: null });
+  await source.saveSource(createOwnSource(regtestServer.endpoint));
   sync.allowConnections();
 
   const resolving = transactions.resolveInputs(walletId, txid, new AbortController().signal);

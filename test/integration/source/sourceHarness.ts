@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { TEST_ROOT_AUTHORITY, type TestCertificate } from '../../../dev/fakes/certificates';
 import { createFakeDeviceServices } from '../../../dev/fakes/createFakeDeviceServices';
+import { createOwnSource } from '../../../dev/fakes/createOwnSource';
 import { FakeChain } from '../../../dev/fakes/FakeChain';
 import { FakeSocksProxy } from '../../../dev/fakes/FakeSocksProxy';
 import { SampleWallet } from '../../../dev/fakes/SampleWallet';
@@ -11,13 +12,7 @@ import { parseWalletExport } from '../../../src/core/domain/import/parseWalletEx
 import { addCleanup, createTemporaryDirectory, startServer } from '../../support/syncHarness';
 
 export const BALANCE_SATS = 50_000;
-export const PLAIN_SOURCE = {
-  mode: 'own',
-  host: 'electrum.test',
-  port: 50001,
-  useTls: false,
-  proxy: null,
-} as const;
+export const PLAIN_SOURCE = createOwnSource({ host: 'electrum.test', port: 50001 });
 
 const connectLoopbackSocket = createNodeSocketConnector([TEST_ROOT_AUTHORITY]);
 

@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
+import { createOwnSource } from '../../../dev/fakes/createOwnSource';
 import {
   expectStateToMatchChain,
   GET_TRANSACTION,
@@ -130,12 +131,7 @@ describe('during a sync', () => {
     const { chain, wallet, server, harness, walletId } = await startStalledSync();
     const newServer = await startServer({ chain });
 
-    await harness.services.source.saveSource({
-      ...newServer.endpoint,
-      mode: 'own',
-      useTls: false,
-      proxy: null,
-    });
+    await harness.services.source.saveSource(createOwnSource(newServer.endpoint));
     await waitUntil(
       () => server.openConnectionCount === 0 && newServer.getRequests(SUBSCRIBE).length > 0,
     );

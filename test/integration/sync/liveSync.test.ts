@@ -1,3 +1,4 @@
+import { createOwnSource } from '../../../dev/fakes/createOwnSource';
 import { FakeChain } from '../../../dev/fakes/FakeChain';
 import { FakeConnector } from '../../../dev/fakes/FakeChainSource';
 import { SampleWallet } from '../../../dev/fakes/SampleWallet';
@@ -7,13 +8,7 @@ import { AppError } from '../../../src/core/domain/errors/AppError';
 import { parseWalletExport } from '../../../src/core/domain/import/parseWalletExport';
 import { addCleanup, createTemporaryDirectory } from '../../support/syncHarness';
 
-const OWN_SOURCE = {
-  mode: 'own',
-  host: '127.0.0.1',
-  port: 50001,
-  useTls: false,
-  proxy: null,
-} as const;
+const OWN_SOURCE = createOwnSource({ host: '127.0.0.1', port: 50001 });
 const TOR_SOURCE = {
   ...OWN_SOURCE,
   mode: 'tor_public',

@@ -1,6 +1,7 @@
 import { CBORTag, encodeCBOR } from '@levischuck/tiny-cbor';
 import { HDKey } from '@scure/bip32';
 import fc from 'fast-check';
+import { assembleFrames } from '../../../../../dev/cli/assembleFrames';
 import {
   encodeBbqrFrames,
   encodeCborAsUrFrames,
@@ -20,7 +21,6 @@ import {
   getErrorCode,
   getImportErrorCode,
   importFirstAddresses,
-  scanFrames,
 } from '../../../../support/importOutcomes';
 
 const { segwit, nested, multisig } = EXPORTED_WALLETS;
@@ -69,7 +69,7 @@ function encodeItem(type, item) {
 }
 
 function getScanErrorCode(frames) {
-  return getErrorCode(() => scanFrames(frames));
+  return getErrorCode(() => assembleFrames(frames));
 }
 
 describe.each(ENCODERS)('%s frames', (_, encode) => {
@@ -79,7 +79,7 @@ describe.each(ENCODERS)('%s frames', (_, encode) => {
     const order = fc.shuffledSubarray([...frames, ...frames], { minLength: 2 * frames.length });
 
     fc.assert(
-      fc.property(order, shuffledFrames => scanFrames(shuffledFrames) === TEXT),
+      fc.property(order, shuffledFrames => assembleFrames(shuffledFrames) === TEXT),
       { seed: 7, numRuns: 10 },
     );
   });
@@ -93,7 +93,7 @@ describe.each(ENCODERS)('%s frames', (_, encode) => {
   });
 
   it('start again when another code is shown', () => {
-    expect(scanFrames([...encode(OTHER_TEXT).slice(0, 2), ...frames])).toBe(TEXT);
+    expect(assembleFrames([...encode(OTHER_TEXT).slice(0, 2), ...frames])).toBe(TEXT);
   });
 
   it('are rejected when they hold a phrase', () => {
@@ -131,7 +131,7 @@ describe.each(ENCODERS)('%s frames', (_, encode) => {
 
 describe('static codes', () => {
   it('complete at once', () => {
-    expect(scanFrames([segwit.extendedKey])).toBe(segwit.extendedKey);
+    expect(assembleFrames([segwit.extendedKey])).toBe(segwit.extendedKey);
   });
 
   it.each([
@@ -147,11 +147,11 @@ describe('UR', () => {
   const frames = encodeUrFrames(TEXT, { mixedFrameCount: 40 });
 
   it('completes from mixed frames alone', () => {
-    expect(scanFrames(frames.slice(-40))).toBe(TEXT);
+    expect(assembleFrames(frames.slice(-40))).toBe(TEXT);
   });
 
   it('skips a frame that was misread', () => {
-    expect(scanFrames([`${frames[0].slice(0, -2)}AE`, ...frames.slice(1)])).toBe(TEXT);
+    expect(assembleFrames([`${frames[0].slice(0, -2)}AE`, ...frames.slice(1)])).toBe(TEXT);
   });
 
   it.each([
@@ -210,7 +210,7 @@ describe('UR registry types', () => {
     ['crypto-account', buildAccount([wrapInTags(['output'], segwitOutput)]), [segwit]],
     ['account-descriptor', buildAccount([new CBORTag(40308, multisigTemplate)]), [multisig]],
   ])('reads %s (case %#)', (type, item, wallets) => {
-    expect(importFirstAddresses(scanFrames(encodeItem(type, item)))).toEqual(
+    expect(importFirstAddresses(assembleFrames(encodeItem(type, item)))).toEqual(
       wallets.map(wallet => wallet.getAddress('receive', 0)),
     );
   });
@@ -224,7 +224,9 @@ describe('UR registry types', () => {
       wrapInTags(['wpkh', 'hdkey'], buildSingleKey(segwit, { 9: 'Vault' })),
     ],
   ])('takes the name of %s', (_, type, item) => {
-    expect(parseWalletExport(scanFrames(encodeItem(type, item))).candidates[0].name).toBe('Vault');
+    expect(parseWalletExport(assembleFrames(encodeItem(type, item))).candidates[0].name).toBe(
+      'Vault',
+    );
   });
 
   it('reads the network and a multipath child path', () => {
@@ -233,13 +235,13 @@ describe('UR registry types', () => {
       7: wrapInTags(['path'], buildMap({ 1: [[2, false, 3, false], [], false] })),
     });
 
-    expect(parseWalletExport(scanFrames(encodeItem('hdkey', key))).candidates).toMatchObject([
+    expect(parseWalletExport(assembleFrames(encodeItem('hdkey', key))).candidates).toMatchObject([
       { descriptor: { network: 'testnet', keys: [{ receivePath: [2], changePath: [3] }] } },
     ]);
   });
 
   it('names an account that has only a cosigner', () => {
-    const text = scanFrames(encodeItem('crypto-account', buildAccount([cosignerOutput])));
+    const text = assembleFrames(encodeItem('crypto-account', buildAccount([cosignerOutput])));
 
     expect(getImportErrorCode(text)).toBe('cosigner_only');
   });
@@ -288,7 +290,7 @@ describe('BBQr', () => {
       encodeBbqrFrames(letter.repeat(15), { encoding: '2', partLength: 8 }),
     );
 
-    expect(scanFrames([...staleFrames.slice(0, 2), frames[0], frames[2], frames[1]])).toBe(
+    expect(assembleFrames([...staleFrames.slice(0, 2), frames[0], frames[2], frames[1]])).toBe(
       'b'.repeat(15),
     );
   });
@@ -316,9 +318,9 @@ describe("Keystone's crypto-multi-accounts", () => {
   it('gives the Bitcoin accounts alone', () => {
     const bitcoinKeys = [nested, segwit].map(wallet => buildSingleKey(wallet, wildcardChildren));
 
-    expect(importFirstAddresses(scanFrames(encodeAccounts([ethereumKey, ...bitcoinKeys])))).toEqual(
-      [segwit, nested].map(wallet => wallet.getAddress('receive', 0)),
-    );
+    expect(
+      importFirstAddresses(assembleFrames(encodeAccounts([ethereumKey, ...bitcoinKeys]))),
+    ).toEqual([segwit, nested].map(wallet => wallet.getAddress('receive', 0)));
   });
 
   it('is refused without a Bitcoin account', () => {

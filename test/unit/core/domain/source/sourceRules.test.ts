@@ -1,3 +1,4 @@
+import { createOwnSource } from '../../../../../dev/fakes/createOwnSource';
 import {
   decideCertificateTrust,
   parseFingerprint,
@@ -14,13 +15,7 @@ import { computeStaleTipHours } from '../../../../../src/core/domain/source/stal
 const ONION_HOST = `${'a'.repeat(56)}.onion`;
 const WIF_KEY = 'KwDiBf89QgGbjEhKnhXJuH7LrciVrZi3qYjgd9M7rFU73sVHnoWn';
 const PROXY = { host: '127.0.0.1', port: 9050 };
-const OWN_SOURCE = {
-  mode: 'own',
-  host: 'umbrel.local',
-  port: 50001,
-  useTls: false,
-  proxy: null,
-} as const;
+const OWN_SOURCE = createOwnSource({ host: 'umbrel.local', port: 50001 });
 
 const matchError = (code: string) => expect.objectContaining({ code });
 

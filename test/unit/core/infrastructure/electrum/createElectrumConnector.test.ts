@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
+import { createOwnSource } from '../../../../../dev/fakes/createOwnSource';
 import { createElectrumConnector } from '../../../../../src/core/infrastructure/electrum/createElectrumConnector';
 import { REQUEST_TIMEOUT_MS } from '../../../../../src/core/infrastructure/electrum/JsonRpcClient';
 import { flushMicrotasks, ScriptedSocket } from '../../../../support/ScriptedSocket';
 
-const OWN_SOURCE = { mode: 'own', host: 'electrum.test', port: 50001, useTls: false, proxy: null };
+const OWN_SOURCE = createOwnSource({ host: 'electrum.test', port: 50001 });
 const TOR_SOURCE = { ...OWN_SOURCE, mode: 'tor_public', proxy: { host: '127.0.0.1', port: 9050 } };
 const SOCKS_REPLIES = [5, 0, 5, 0, 0, 1, 0, 0, 0, 0, 0, 0];
 const HEADER_HEX = '11'.repeat(80);

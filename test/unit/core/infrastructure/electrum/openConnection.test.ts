@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
+import { createOwnSource } from '../../../../../dev/fakes/createOwnSource';
 import { openConnection } from '../../../../../src/core/infrastructure/electrum/openConnection';
 import { flushMicrotasks, ScriptedSocket } from '../../../../support/ScriptedSocket';
 
 const ONION_HOST = `${'a'.repeat(56)}.onion`;
 const PROXY = { host: '127.0.0.1', port: 9050 };
-const OWN_SOURCE = { mode: 'own', host: 'electrum.test', port: 50001, useTls: false, proxy: null };
+const OWN_SOURCE = createOwnSource({ host: 'electrum.test', port: 50001 });
 const TOR_SOURCE = { ...OWN_SOURCE, mode: 'tor_public', proxy: PROXY };
 const LOGIN_ACCEPTED = [5, 2, 1, 0];
 
