@@ -1,6 +1,5 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
-import { assembleFrames } from '../../dev/cli/assembleFrames';
 import { FakeChain } from '../../dev/fakes/FakeChain';
 import { encodeUrFrames } from '../../dev/fakes/qrFrames';
 import { EXPORTED_WALLETS, SAMPLE_EXPORTS } from '../../dev/fakes/sampleExports';
@@ -36,7 +35,7 @@ async function saveWallet(app) {
   return (await app.services.wallets.listWallets()).at(-1);
 }
 
-async function assembleFrames(app, frames) {
+async function scanFrames(app, frames) {
   await waitFor(() => expect(app.device.qrScanner.isScanning).toBe(true));
   act(() => frames.forEach(frame => app.device.qrScanner.emitFrame(frame)));
 }
@@ -263,9 +262,9 @@ describe('the scanner', () => {
     const [firstFrame, ...otherFrames] = encodeUrFrames(BIP84_ZPUB, { fragmentLength: 40 });
     await pressControls('Scan QR');
 
-    await assembleFrames(app, [firstFrame]);
+    await scanFrames(app, [firstFrame]);
     expect(screen.getByText(/Hold still, \d+% read/)).toBeOnTheScreen();
-    await assembleFrames(app, otherFrames);
+    await scanFrames(app, otherFrames);
 
     expect(await screen.findByLabelText(BIP84_RECEIVE_ADDRESSES[0])).toBeOnTheScreen();
   });
@@ -275,7 +274,7 @@ describe('the scanner', () => {
     const previewImport = jest.spyOn(app.services.walletImport, 'previewImport');
     await pressControls('Scan QR');
 
-    await assembleFrames(app, [BIP84_ZPUB, BIP84_ZPUB, segwit.extendedKey]);
+    await scanFrames(app, [BIP84_ZPUB, BIP84_ZPUB, segwit.extendedKey]);
 
     await screen.findByText(PREVIEW_HEADING);
     expect(previewImport.mock.calls).toEqual([[BIP84_ZPUB, undefined]]);
@@ -285,7 +284,7 @@ describe('the scanner', () => {
     const app = await openAddWallet();
     await pressControls('Scan QR');
 
-    await assembleFrames(app, [TEST_VECTOR_PHRASE]);
+    await scanFrames(app, [TEST_VECTOR_PHRASE]);
 
     expect(screen.getByText(SECRET_MESSAGE)).toBeOnTheScreen();
     expect(app.device.qrScanner.isScanning).toBe(false);
@@ -295,7 +294,7 @@ describe('the scanner', () => {
     const app = await openAddWallet();
     await pressControls('Scan QR');
 
-    await assembleFrames(app, ['WIFI:S:home;P:hunter2;;']);
+    await scanFrames(app, ['WIFI:S:home;P:hunter2;;']);
 
     expect(await screen.findByText(/No descriptor or extended public key/)).toBeOnTheScreen();
     expect(getFieldText(KEY_FIELD_LABEL)).toBe('');

@@ -1,4 +1,3 @@
-import { assembleFrames } from '../../cli/assembleFrames';
 import { encodeUrFrames } from '../../fakes/qrFrames';
 import { EXPORTED_WALLETS, SAMPLE_EXPORTS } from '../../fakes/sampleExports';
 import { TEST_VECTOR_MASTER_XPUB, TEST_VECTOR_PHRASE } from '../../fakes/secretVectors';
@@ -26,7 +25,7 @@ async function submitKeyText(phone: PhoneDriver, label: string, keyText: string)
   await phone.tap('Show addresses');
 }
 
-async function assembleFrames(phone: PhoneDriver, frames: string[], text: RegExp): Promise<void> {
+async function scanFrames(phone: PhoneDriver, frames: string[], text: RegExp): Promise<void> {
   await phone.tap('Scan QR');
   await phone.showQrFrames(frames);
   await phone.waitForText(text);
@@ -131,11 +130,11 @@ const scannerScenes: Scene[] = [
   {
     name: 'add-wallet-scanner-progress',
     runSteps: phone =>
-      assembleFrames(phone, encodeUrFrames(coldStorage.descriptor).slice(0, 2), /Hold still/),
+      scanFrames(phone, encodeUrFrames(coldStorage.descriptor).slice(0, 2), /Hold still/),
   },
   {
     name: 'add-wallet-scanner-secret',
-    runSteps: phone => assembleFrames(phone, [TEST_VECTOR_PHRASE], /looks like a secret/),
+    runSteps: phone => scanFrames(phone, [TEST_VECTOR_PHRASE], /looks like a secret/),
   },
   {
     name: 'add-wallet-scanner-denied',
