@@ -1,5 +1,3 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { NavigationContainer, StackActions } from '@react-navigation/native';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
@@ -21,6 +19,8 @@ import type { SourceConfig } from '../../src/core/domain/source/types';
 import type { Wallet } from '../../src/core/domain/wallet/types';
 import type { RootStackParamList } from '../../src/presentation/navigation/routes';
 import { LaunchScreen } from '../../src/presentation/screens/startup/LaunchScreen';
+import { addCleanup } from './cleanup';
+import { createTemporaryDirectory } from './temporaryFiles';
 
 const POLL_OPTIONS = { interval: 5 };
 
@@ -47,18 +47,9 @@ export interface AppOptions {
   prepare?: (services: Services, wallets: Wallet[]) => Promise<unknown>;
 }
 
-const createdApps: TestApp[] = [];
-
-afterEach(async () => {
-  for (const app of createdApps.splice(0)) {
-    await app.stop();
-    rmSync(app.directory, { recursive: true, force: true });
-  }
-});
-
 /** The real `App` with real services and a real encrypted file, on a fake device. */
 export class TestApp {
-  readonly directory = mkdtempSync(join(tmpdir(), 'satglass-'));
+  readonly directory = createTemporaryDirectory();
   readonly databasePath = join(this.directory, 'satglass.db');
   readonly device = createFakeDeviceServices({
     databaseFile: this.createCountingDatabaseFile(),
@@ -74,7 +65,7 @@ export class TestApp {
   constructor(private readonly options: AppOptions) {
     this.chain = options.server?.chain ?? options.chain ?? new FakeChain();
     this.connector = new FakeConnector(this.chain);
-    createdApps.push(this);
+    addCleanup(() => this.stop());
   }
 
   /** The services of the running app. A restart or a wipe replaces them. */

@@ -1,8 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { readWalletState, type WalletState } from '../../dev/cli/readWalletState';
-import { computeWalletState } from '../../dev/fakes/computeWalletState';
+import { readWalletState } from '../../dev/cli/readWalletState';
 import { createOwnSource } from '../../dev/fakes/createOwnSource';
 import { FakeChain } from '../../dev/fakes/FakeChain';
 import {
@@ -15,37 +11,10 @@ import { openNodeServices } from '../../dev/node/openNodeServices';
 import type { SqlConnection } from '../../src/core/application/ports/storage';
 import type { Services } from '../../src/core/application/services';
 import { parseWalletExport } from '../../src/core/domain/import/parseWalletExport';
-
-export const SUBSCRIBE = 'blockchain.scripthash.subscribe';
-export const GET_HISTORY = 'blockchain.scripthash.get_history';
-export const LIST_UNSPENT = 'blockchain.scripthash.listunspent';
-export const GET_TRANSACTION = 'blockchain.transaction.get';
-export const GET_HEADER = 'blockchain.block.header';
-export const GET_TIP = 'blockchain.headers.subscribe';
-
-const cleanups: (() => unknown)[] = [];
-
-afterEach(async () => {
-  for (const cleanup of cleanups.splice(0).reverse()) {
-    await cleanup();
-  }
-});
-
-export function addCleanup(cleanup: () => unknown) {
-  cleanups.push(cleanup);
-}
-
-export function createTemporaryDirectory() {
-  const directory = mkdtempSync(join(tmpdir(), 'satglass-test-'));
-  addCleanup(() => rmSync(directory, { recursive: true, force: true }));
-  return directory;
-}
-
-export async function startServer(options: FakeElectrumServerOptions) {
-  const server = await FakeElectrumServer.start(options);
-  addCleanup(() => server.close());
-  return server;
-}
+import { addCleanup } from './cleanup';
+import { startServer } from './startServer';
+import { createDatabasePath } from './temporaryFiles';
+import { expectTotalsToAgree } from './walletStates';
 
 /** The app's services over a real socket and a real SQLCipher file. */
 export class SyncHarness {
@@ -58,10 +27,7 @@ export class SyncHarness {
     readonly databasePath: string,
   ) {}
 
-  static async start(
-    server: FakeElectrumServer,
-    databasePath = join(createTemporaryDirectory(), 'satglass.db'),
-  ) {
+  static async start(server: FakeElectrumServer, databasePath = createDatabasePath()) {
     const harness = new SyncHarness(server, databasePath);
     await harness.openServices();
     addCleanup(() => harness.services.close());
@@ -92,13 +58,10 @@ export class SyncHarness {
     await this.services.sync.syncWallet(walletId);
   }
 
-  /** Also asserts that the sum of net amounts equals the sum of UTXOs and the balance. */
+  /** Also asserts that the totals agree. */
   async readState(walletId: string) {
     const state = await readWalletState(this.services, walletId);
-    const totalSats = state.confirmedTotalSats + state.pendingTotalSats;
-    expect(sumNumbers(state.transactions.map(transaction => transaction.netSats))).toBe(totalSats);
-    expect(sumNumbers(state.utxos.map(utxo => utxo.valueSats))).toBe(totalSats);
-    expect(sumNumbers(state.addresses.map(address => address.balanceSats))).toBe(totalSats);
+    expectTotalsToAgree(state);
     return state;
   }
 
@@ -155,57 +118,4 @@ export async function setUpWallet(options: Partial<FakeElectrumServerOptions> = 
       chain.payAddress(wallet.getAddress('receive', index), valueSats),
     syncOnce: () => harness.syncOnce(walletId),
   };
-}
-
-export function sortByOutpoint<Item extends { txid: string; vout?: number }>(
-  items: readonly Item[],
-) {
-  return [...items].sort((a, b) => a.txid.localeCompare(b.txid) || (a.vout ?? 0) - (b.vout ?? 0));
-}
-
-/** Compares with the fake chain's own account of the wallet. */
-export function expectStateToMatchChain(
-  state: WalletState,
-  chain: FakeChain,
-  wallet: SampleWallet,
-) {
-  const expected = computeWalletState(chain, wallet.derivedAddresses);
-  expect(state).toMatchObject({
-    syncError: null,
-    tipHeight: chain.tip.height,
-    confirmedTotalSats: expected.confirmedSats,
-    pendingTotalSats: expected.pendingSats,
-  });
-  expect(sortByOutpoint(state.utxos)).toEqual(
-    expected.utxos.map(utxo => ({ ...utxo, address: undefined })),
-  );
-  expect(sortByOutpoint(state.transactions)).toMatchObject(
-    expected.transactions.map(({ txid, blockHeight, blockHash, blockTime, netSats, vsize }) => ({
-      txid,
-      blockHeight,
-      blockHash,
-      blockTime,
-      netSats,
-      vsize,
-    })),
-  );
-}
-
-/** The state without the outcome of the last sync. */
-export function omitSyncOutcome(state: WalletState) {
-  return { ...state, syncState: undefined, syncError: undefined };
-}
-
-export async function waitUntil(condition: () => unknown, timeoutMs = 20_000) {
-  const deadline = Date.now() + timeoutMs;
-  while (!(await condition())) {
-    if (Date.now() > deadline) {
-      throw new Error(`condition was not met within ${timeoutMs} ms: ${condition}`);
-    }
-    await new Promise(resolve => setTimeout(resolve, 5));
-  }
-}
-
-function sumNumbers(values: number[]) {
-  return values.reduce((total, value) => total + value, 0);
 }

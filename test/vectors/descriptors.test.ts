@@ -17,7 +17,7 @@ const SCRIPT = 'script_unsupported';
 const SINGLE_KEY = 'single_key_unsupported';
 const TREE = 'script_tree_unsupported';
 
-function repeat(count, code) {
+function repeatCode(count, code) {
   return new Array(count).fill(code);
 }
 
@@ -25,42 +25,42 @@ function repeat(count, code) {
 const EXPECTED_CODES = {
   'bip-380': {
     validKeyExpressions: [
-      ...repeat(5, SINGLE_KEY),
+      ...repeatCode(5, SINGLE_KEY),
       WALLET,
       WALLET,
       SINGLE_KEY,
       WALLET,
-      ...repeat(3, HARDENED),
+      ...repeatCode(3, HARDENED),
     ],
     // The seventh is invalid only for its "H", which the importer accepts.
-    invalidKeyExpressions: [...repeat(6, PATH), SINGLE_KEY, KEY],
+    invalidKeyExpressions: [...repeatCode(6, PATH), SINGLE_KEY, KEY],
   },
   'bip-381': {
     valid: [SCRIPT, SINGLE_KEY, SINGLE_KEY, SCRIPT, SINGLE_KEY, SCRIPT, SCRIPT, SINGLE_KEY, SCRIPT],
-    invalid: repeat(4, INVALID),
+    invalid: repeatCode(4, INVALID),
   },
   'bip-382': {
     valid: [SINGLE_KEY, WALLET, SCRIPT, SCRIPT, SCRIPT],
-    invalid: [SINGLE_KEY, SINGLE_KEY, SCRIPT, ...repeat(5, INVALID)],
+    invalid: [SINGLE_KEY, SINGLE_KEY, SCRIPT, ...repeatCode(5, INVALID)],
   },
   'bip-383': {
     valid: [SCRIPT, SCRIPT, SCRIPT, SINGLE_KEY],
     invalid: ['too_many_keys', SCRIPT, SCRIPT],
   },
-  'bip-384': { valid: [SCRIPT, SCRIPT], invalid: repeat(3, INVALID) },
+  'bip-384': { valid: [SCRIPT, SCRIPT], invalid: repeatCode(3, INVALID) },
   'bip-385': {
     valid: [SCRIPT, SCRIPT, SCRIPT, ADDRESS],
-    invalid: [SCRIPT, ADDRESS, ...repeat(4, INVALID)],
+    invalid: [SCRIPT, ADDRESS, ...repeatCode(4, INVALID)],
   },
   'bip-386': { valid: [SINGLE_KEY, TREE], invalid: [SINGLE_KEY, INVALID, INVALID] },
-  'bip-387': { valid: [TREE, TREE], invalid: [...repeat(3, INVALID), ...repeat(3, TREE)] },
+  'bip-387': { valid: [TREE, TREE], invalid: [...repeatCode(3, INVALID), ...repeatCode(3, TREE)] },
   'bip-388': {
-    valid: [...repeat(5, WALLET), MINISCRIPT, MINISCRIPT, TREE, MUSIG],
-    invalid: [...repeat(8, KEY), MUSIG],
+    valid: [...repeatCode(5, WALLET), MINISCRIPT, MINISCRIPT, TREE, MUSIG],
+    invalid: [...repeatCode(8, KEY), MUSIG],
   },
   'bip-389': {
     valid: [SCRIPT, WALLET, SCRIPT, SINGLE_KEY, 'multipath_unsupported'],
-    invalid: [PATH, TREE, ...repeat(4, PATH)],
+    invalid: [PATH, TREE, ...repeatCode(4, PATH)],
   },
 };
 

@@ -6,7 +6,7 @@ import { loadVectors } from './loadVectors';
 const { files } = loadVectors('wallet-export-files');
 
 /** The first address of `template`, with the file's keys in the place of KEY or KEYS. */
-function deriveFrom(template: string) {
+function createAddressDeriver(template: string) {
   return (text: string) => {
     const keys = listKeysAsXpubs(text);
     return [
@@ -17,23 +17,23 @@ function deriveFrom(template: string) {
 
 /** An error code, or a function from the file's text to its first addresses. */
 const EXPECTED_OUTCOMES = {
-  'descriptor-labelled.txt': deriveFrom('wpkh(KEY)'),
-  'descriptor-multipath.txt': deriveFrom('wpkh(KEY)'),
-  'descriptor-receive.txt': deriveFrom('wpkh(KEY)'),
-  'descriptor-receive-change1.txt': deriveFrom('wpkh(KEY)'),
-  'descriptor-taproot.txt': deriveFrom('tr(KEY)'),
-  'jade-keystore.txt': deriveFrom('wpkh(KEY)'),
-  'keystone-singlesig-keystore-1.txt': deriveFrom('wpkh(KEY)'),
-  'cobo-singlesig-keystore-1.json': deriveFrom('wpkh(KEY)'),
-  'specter-diy-keystore.txt': deriveFrom('wpkh(KEY)'),
-  'specter-diy-export.txt': deriveFrom('wsh(sortedmulti(2,KEYS))'),
-  'specter-wallet.json': deriveFrom('sh(wpkh(KEY))'),
+  'descriptor-labelled.txt': createAddressDeriver('wpkh(KEY)'),
+  'descriptor-multipath.txt': createAddressDeriver('wpkh(KEY)'),
+  'descriptor-receive.txt': createAddressDeriver('wpkh(KEY)'),
+  'descriptor-receive-change1.txt': createAddressDeriver('wpkh(KEY)'),
+  'descriptor-taproot.txt': createAddressDeriver('tr(KEY)'),
+  'jade-keystore.txt': createAddressDeriver('wpkh(KEY)'),
+  'keystone-singlesig-keystore-1.txt': createAddressDeriver('wpkh(KEY)'),
+  'cobo-singlesig-keystore-1.json': createAddressDeriver('wpkh(KEY)'),
+  'specter-diy-keystore.txt': createAddressDeriver('wpkh(KEY)'),
+  'specter-diy-export.txt': createAddressDeriver('wsh(sortedmulti(2,KEYS))'),
+  'specter-wallet.json': createAddressDeriver('sh(wpkh(KEY))'),
   'cc-singlesig-keystore-1.json': text =>
     ['bip84', 'bip49', 'bip44'].map(section => JSON.parse(text)[section].first),
   'cc-multisig-keystore-1.json': 'cosigner_only',
-  'cc-multisig-export-1.txt': deriveFrom('wsh(sortedmulti(2,KEYS))'),
-  'electrum-singlesig-wallet.json': deriveFrom('sh(wpkh(KEY))'),
-  'caravan-multisig-export-1.json': deriveFrom('wsh(sortedmulti(2,KEYS))'),
+  'cc-multisig-export-1.txt': createAddressDeriver('wsh(sortedmulti(2,KEYS))'),
+  'electrum-singlesig-wallet.json': createAddressDeriver('sh(wpkh(KEY))'),
+  'caravan-multisig-export-1.json': createAddressDeriver('wsh(sortedmulti(2,KEYS))'),
 };
 
 describe.each(files)('export file $name', ({ name, text }: any) => {

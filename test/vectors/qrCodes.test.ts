@@ -15,7 +15,7 @@ function getScanOutcome(frames: string[]) {
   );
 }
 
-function deriveExpected({ expectedDescriptor }) {
+function deriveExpectedAddresses({ expectedDescriptor }) {
   // A path that ends in /1/* stands for both chains, so the first receive address is under /0.
   return [computeReferenceFirstAddress(expectedDescriptor.replace(/\/1\/\*/g, '/0/*'))];
 }
@@ -29,10 +29,21 @@ function deriveAccount({ expectedDescriptors, decodedDescriptors }: any) {
 
 /** For each vector of a file: an error code, or a function from it to its first addresses. */
 const EXPECTED_OUTCOMES = {
-  'ur-crypto-output': [SINGLE_KEY, SINGLE_KEY, SINGLE_KEY, deriveExpected, deriveExpected],
+  'ur-crypto-output': [
+    SINGLE_KEY,
+    SINGLE_KEY,
+    SINGLE_KEY,
+    deriveExpectedAddresses,
+    deriveExpectedAddresses,
+  ],
   'ur-crypto-account': [deriveAccount],
   'ur-account-descriptor': [deriveAccount],
-  'ur-output-descriptor': ['script_unsupported', 'address_unsupported', SECRET, deriveExpected],
+  'ur-output-descriptor': [
+    'script_unsupported',
+    'address_unsupported',
+    SECRET,
+    deriveExpectedAddresses,
+  ],
   'ur-hdkey': [
     SECRET,
     vector => [computeReferenceFirstAddress(`pkh(${vector.expectedExtendedKey})`)],

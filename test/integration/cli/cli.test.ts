@@ -4,7 +4,8 @@ import { join } from 'node:path';
 import { FakeChain } from '../../../dev/fakes/FakeChain';
 import { BIP84_RECEIVE_ADDRESSES, BIP84_XPUB, BIP84_ZPUB } from '../../../dev/fakes/sampleKeys';
 import { TEST_VECTOR_PHRASE } from '../../../dev/fakes/secretVectors';
-import { createTemporaryDirectory, startServer } from '../../support/syncHarness';
+import { startServer } from '../../support/startServer';
+import { createTemporaryDirectory } from '../../support/temporaryFiles';
 
 const CLI_FILE = join(__dirname, '../../../dev/cli/main.ts');
 

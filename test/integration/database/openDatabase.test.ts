@@ -1,5 +1,4 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { Database as SqlCipherDatabase } from '@signalapp/sqlcipher';
 import { createFakeDeviceServices } from '../../../dev/fakes/createFakeDeviceServices';
 import { createSqlCipherFile } from '../../../dev/node/createSqlCipherFile';
@@ -7,10 +6,11 @@ import {
   deleteDatabase,
   openDatabase,
 } from '../../../src/core/infrastructure/database/openDatabase';
-import { addCleanup, createTemporaryDirectory } from '../../support/syncHarness';
+import { addCleanup } from '../../support/cleanup';
+import { createDatabasePath } from '../../support/temporaryFiles';
 
 function createDevice() {
-  const path = join(createTemporaryDirectory(), 'satglass.db');
+  const path = createDatabasePath();
   return { path, device: createFakeDeviceServices({ databaseFile: createSqlCipherFile(path) }) };
 }
 

@@ -10,15 +10,16 @@ import { version as currentVersion } from '../../../package.json';
 import { openDatabase } from '../../../src/core/infrastructure/database/openDatabase';
 import { SqlCertificateRepository } from '../../../src/core/infrastructure/database/repositories/SqlCertificateRepository';
 import { loadExpectedState, loadSnapshot } from '../../fixtures/regtest';
+import { addCleanup } from '../../support/cleanup';
 import { readUserData, RELEASE_DATABASE_DIRECTORY } from '../../support/releaseDatabase';
-import { addCleanup, createTemporaryDirectory } from '../../support/syncHarness';
+import { createDatabasePath } from '../../support/temporaryFiles';
 
 const VERSIONS = readdirSync(RELEASE_DATABASE_DIRECTORY)
   .filter(fileName => fileName.endsWith('.db'))
   .map(fileName => parse(fileName).name);
 
 function copyReleaseFile(version: string) {
-  const path = join(createTemporaryDirectory(), 'satglass.db');
+  const path = createDatabasePath();
   copyFileSync(join(RELEASE_DATABASE_DIRECTORY, `${version}.db`), path);
   return createSqlCipherFile(path);
 }
@@ -62,7 +63,7 @@ describe.each(VERSIONS)('the database of version %s', version => {
   });
 
   it('migrates to the schema of a new database', async () => {
-    const newFile = createSqlCipherFile(join(createTemporaryDirectory(), 'satglass.db'));
+    const newFile = createSqlCipherFile(createDatabasePath());
     const readSchema = async file =>
       (await openWithDevelopmentKey(file)).query(
         'SELECT name, sql FROM sqlite_master ORDER BY name',

@@ -1,7 +1,10 @@
 import { FakeChain } from '../../../dev/fakes/FakeChain';
 import { SampleWallet } from '../../../dev/fakes/SampleWallet';
+import { waitUntil } from '../../../dev/node/waitUntil';
 import { parseDescriptor } from '../../../src/core/domain/descriptor/parseDescriptor';
-import { GET_HISTORY, startServer, SyncHarness, waitUntil } from '../../support/syncHarness';
+import { GET_HISTORY } from '../../support/electrumMethods';
+import { startServer } from '../../support/startServer';
+import { SyncHarness } from '../../support/syncHarness';
 
 const wallet = new SampleWallet('Savings');
 

@@ -6,7 +6,8 @@ import {
   loadSnapshot,
   loadWallets,
 } from '../../fixtures/regtest';
-import { startServer, SyncHarness } from '../../support/syncHarness';
+import { startServer } from '../../support/startServer';
+import { SyncHarness } from '../../support/syncHarness';
 import { setUpInsights } from './setUpInsights';
 
 const decodedTransactions = loadDecodedTransactions();

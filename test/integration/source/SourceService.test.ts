@@ -1,4 +1,4 @@
-import { waitUntil } from '../../support/syncHarness';
+import { waitUntil } from '../../../dev/node/waitUntil';
 import { PLAIN_SOURCE, startSourceHarness } from './sourceHarness';
 
 const HOUR_MS = 3_600_000;

@@ -2,7 +2,8 @@ import { spawn, spawnSync } from 'node:child_process';
 import { TRUSTED_CERTIFICATE } from '../../../dev/fakes/certificates';
 import { FakeSocksProxy } from '../../../dev/fakes/FakeSocksProxy';
 import { connectNodeSocket } from '../../../dev/node/connectNodeSocket';
-import { addCleanup, waitUntil } from '../../support/syncHarness';
+import { waitUntil } from '../../../dev/node/waitUntil';
+import { addCleanup } from '../../support/cleanup';
 import { BALANCE_SATS, startSourceHarness } from './sourceHarness';
 
 const isInstalled = spawnSync('microsocks', ['-h']).error === undefined;

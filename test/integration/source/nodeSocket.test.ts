@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, type AddressInfo, type Socket } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { connectNodeSocket } from '../../../dev/node/connectNodeSocket';
-import { addCleanup } from '../../support/syncHarness';
+import { addCleanup } from '../../support/cleanup';
 
 async function connectToPeer() {
   const server = createServer({ noDelay: true });

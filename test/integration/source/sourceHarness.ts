@@ -1,4 +1,3 @@
-import { join } from 'node:path';
 import { TEST_ROOT_AUTHORITY, type TestCertificate } from '../../../dev/fakes/certificates';
 import { createFakeDeviceServices } from '../../../dev/fakes/createFakeDeviceServices';
 import { createOwnSource } from '../../../dev/fakes/createOwnSource';
@@ -9,7 +8,9 @@ import { createNodeSocketConnector } from '../../../dev/node/connectNodeSocket';
 import { createSqlCipherFile } from '../../../dev/node/createSqlCipherFile';
 import { createServices } from '../../../src/app/createServices';
 import { parseWalletExport } from '../../../src/core/domain/import/parseWalletExport';
-import { addCleanup, createTemporaryDirectory, startServer } from '../../support/syncHarness';
+import { addCleanup } from '../../support/cleanup';
+import { startServer } from '../../support/startServer';
+import { createDatabasePath } from '../../support/temporaryFiles';
 
 export const BALANCE_SATS = 50_000;
 export const PLAIN_SOURCE = createOwnSource({ host: 'electrum.test', port: 50001 });
@@ -24,7 +25,7 @@ export async function startSourceHarness(certificate?: TestCertificate) {
   const chain = new FakeChain();
   const dialledEndpoints = [];
   const device = createFakeDeviceServices({
-    databaseFile: createSqlCipherFile(join(createTemporaryDirectory(), 'satglass.db')),
+    databaseFile: createSqlCipherFile(createDatabasePath()),
     async connectSocket(endpoint, timeoutMs) {
       dialledEndpoints.push(endpoint);
       const target = endpoint.host === PLAIN_SOURCE.host ? harness.server.endpoint : endpoint;

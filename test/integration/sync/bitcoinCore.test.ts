@@ -1,5 +1,4 @@
 import { readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { PROFILE_NAMES } from '../../../dev/fakes/electrum/profiles';
 import { FakeChain } from '../../../dev/fakes/FakeChain';
 import {
@@ -8,12 +7,10 @@ import {
   loadWallets,
   SNAPSHOT_NAMES,
 } from '../../fixtures/regtest';
-import {
-  createTemporaryDirectory,
-  sortByOutpoint,
-  startServer,
-  SyncHarness,
-} from '../../support/syncHarness';
+import { startServer } from '../../support/startServer';
+import { SyncHarness } from '../../support/syncHarness';
+import { createDatabasePath } from '../../support/temporaryFiles';
+import { sortByOutpoint } from '../../support/walletStates';
 
 const WALLETS = loadWallets();
 
@@ -116,7 +113,7 @@ describe('the eight regtest wallets equal Bitcoin Core', () => {
 
     it.each(PROFILE_NAMES)('through every snapshot on server profile %s', async profile => {
       const chain = FakeChain.fromSnapshot(loadSnapshot('confirmed'));
-      const databasePath = join(createTemporaryDirectory(), 'satglass.db');
+      const databasePath = createDatabasePath();
       writeFileSync(databasePath, emptyWalletsFile);
       const harness = await SyncHarness.start(await startServer({ chain, profile }), databasePath);
 

@@ -1,13 +1,8 @@
 import { FakeChain } from '../../../dev/fakes/FakeChain';
 import { SampleWallet } from '../../../dev/fakes/SampleWallet';
-import {
-  expectStateToMatchChain,
-  GET_HEADER,
-  GET_TIP,
-  GET_TRANSACTION,
-  setUpWallet,
-  SUBSCRIBE,
-} from '../../support/syncHarness';
+import { GET_HEADER, GET_TIP, GET_TRANSACTION, SUBSCRIBE } from '../../support/electrumMethods';
+import { setUpWallet } from '../../support/syncHarness';
+import { expectStateToMatchChain } from '../../support/walletStates';
 
 describe('confirmations', () => {
   it('follows one txid through heights -1, 0 and 800005', async () => {

@@ -3,19 +3,18 @@ import { ElectrumSession } from '../../../dev/fakes/electrum/ElectrumSession';
 import { PROFILE_NAMES, SERVER_PROFILES } from '../../../dev/fakes/electrum/profiles';
 import { FakeChain } from '../../../dev/fakes/FakeChain';
 import { SampleWallet } from '../../../dev/fakes/SampleWallet';
+import { waitUntil } from '../../../dev/node/waitUntil';
 import {
   GET_HEADER,
   GET_HISTORY,
   GET_TIP,
   GET_TRANSACTION,
   LIST_UNSPENT,
-  omitSyncOutcome,
-  setUpWallet,
-  startServer,
   SUBSCRIBE,
-  SyncHarness,
-  waitUntil,
-} from '../../support/syncHarness';
+} from '../../support/electrumMethods';
+import { startServer } from '../../support/startServer';
+import { setUpWallet, SyncHarness } from '../../support/syncHarness';
+import { omitSyncOutcome } from '../../support/walletStates';
 
 /** A synced wallet with one payment, and a second mined payment that it has not seen yet. */
 async function setUpWalletWithNewPayment(options = {}) {

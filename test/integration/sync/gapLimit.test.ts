@@ -1,4 +1,5 @@
-import { GET_HISTORY, LIST_UNSPENT, setUpWallet, SUBSCRIBE } from '../../support/syncHarness';
+import { GET_HISTORY, LIST_UNSPENT, SUBSCRIBE } from '../../support/electrumMethods';
+import { setUpWallet } from '../../support/syncHarness';
 
 function listUsedIndexes(state, chain = 'receive') {
   return state.addresses.filter(item => item.used && item.chain === chain).map(item => item.index);

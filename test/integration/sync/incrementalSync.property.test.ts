@@ -1,11 +1,7 @@
 import fc from 'fast-check';
 import { computeWalletState } from '../../../dev/fakes/computeWalletState';
-import {
-  expectStateToMatchChain,
-  setUpWallet,
-  sortByOutpoint,
-  SyncHarness,
-} from '../../support/syncHarness';
+import { setUpWallet, SyncHarness } from '../../support/syncHarness';
+import { expectStateToMatchChain, sortByOutpoint } from '../../support/walletStates';
 
 /** Every index stays within the first gap window, whatever is dropped. */
 const addressIndex = fc.nat({ max: 19 });

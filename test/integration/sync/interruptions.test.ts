@@ -2,15 +2,11 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { createOwnSource } from '../../../dev/fakes/createOwnSource';
-import {
-  expectStateToMatchChain,
-  GET_TRANSACTION,
-  omitSyncOutcome,
-  setUpWallet,
-  startServer,
-  SUBSCRIBE,
-  waitUntil,
-} from '../../support/syncHarness';
+import { waitUntil } from '../../../dev/node/waitUntil';
+import { GET_TRANSACTION, SUBSCRIBE } from '../../support/electrumMethods';
+import { startServer } from '../../support/startServer';
+import { setUpWallet } from '../../support/syncHarness';
+import { expectStateToMatchChain, omitSyncOutcome } from '../../support/walletStates';
 
 /** A synced wallet with a note, and a spend and a payment that it has not seen yet. */
 async function setUpChangedWallet() {

@@ -6,7 +6,8 @@ import { createSqlCipherFile } from '../../../dev/node/createSqlCipherFile';
 import { openNodeServices } from '../../../dev/node/openNodeServices';
 import { AppError } from '../../../src/core/domain/errors/AppError';
 import { parseWalletExport } from '../../../src/core/domain/import/parseWalletExport';
-import { addCleanup, createTemporaryDirectory } from '../../support/syncHarness';
+import { addCleanup } from '../../support/cleanup';
+import { createDatabasePath } from '../../support/temporaryFiles';
 
 const OWN_SOURCE = createOwnSource({ host: '127.0.0.1', port: 50001 });
 const TOR_SOURCE = {
@@ -24,7 +25,7 @@ async function setUpServices({ source = OWN_SOURCE as any, walletCount = 1 } = {
   const chain = new FakeChain();
   const connector = new FakeConnector(chain);
   const services = await openNodeServices(
-    createSqlCipherFile(`${createTemporaryDirectory()}/satglass.db`),
+    createSqlCipherFile(createDatabasePath()),
     connector.connect,
   );
   addCleanup(() => services.close());

@@ -5,7 +5,8 @@ import {
   loadWallets,
   loadExpectedState,
 } from '../../fixtures/regtest';
-import { startServer, SyncHarness } from '../../support/syncHarness';
+import { startServer } from '../../support/startServer';
+import { SyncHarness } from '../../support/syncHarness';
 
 const WALLETS = loadWallets();
 const SCENARIOS = loadScenarios();

@@ -4,17 +4,16 @@ import {
 } from '../../../dev/benchmarks/data/benchmarkData';
 import { countRoundTrips } from '../../../dev/fakes/electrum/countRoundTrips';
 import { FakeChain } from '../../../dev/fakes/FakeChain';
+import { waitUntil } from '../../../dev/node/waitUntil';
 import {
   GET_HEADER,
   GET_HISTORY,
   GET_TRANSACTION,
   LIST_UNSPENT,
-  setUpWallet,
-  startServer,
   SUBSCRIBE,
-  SyncHarness,
-  waitUntil,
-} from '../../support/syncHarness';
+} from '../../support/electrumMethods';
+import { startServer } from '../../support/startServer';
+import { setUpWallet, SyncHarness } from '../../support/syncHarness';
 
 /** `server.version`, then the genesis header and the tip together. */
 const HANDSHAKE_ROUND_TRIP_COUNT = 2;

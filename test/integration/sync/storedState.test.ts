@@ -1,4 +1,6 @@
-import { omitSyncOutcome, setUpWallet, SUBSCRIBE } from '../../support/syncHarness';
+import { SUBSCRIBE } from '../../support/electrumMethods';
+import { setUpWallet } from '../../support/syncHarness';
+import { omitSyncOutcome } from '../../support/walletStates';
 
 it('keeps the stored state when the server is more than 6 blocks behind', async () => {
   const { chain, payReceiveIndex, syncOnce } = await setUpWallet();

@@ -1,13 +1,11 @@
 import { FakeChain } from '../../../dev/fakes/FakeChain';
 import { FakeSocksProxy } from '../../../dev/fakes/FakeSocksProxy';
 import { SampleWallet } from '../../../dev/fakes/SampleWallet';
-import {
-  addCleanup,
-  startServer,
-  SUBSCRIBE,
-  SyncHarness,
-  waitUntil,
-} from '../../support/syncHarness';
+import { waitUntil } from '../../../dev/node/waitUntil';
+import { addCleanup } from '../../support/cleanup';
+import { SUBSCRIBE } from '../../support/electrumMethods';
+import { startServer } from '../../support/startServer';
+import { SyncHarness } from '../../support/syncHarness';
 
 const savings = new SampleWallet('traffic savings');
 const spending = new SampleWallet('traffic spending', { scriptType: 'p2tr' });

@@ -39,7 +39,7 @@ const VERSIONS = {
   Vpub: 0x02575483,
 };
 
-function withPrefix(key, prefix) {
+function replaceKeyPrefix(key, prefix) {
   return replaceKeyVersion(key, VERSIONS[prefix]);
 }
 
@@ -213,13 +213,13 @@ describe('script type', () => {
     ['upub', 'p2sh-p2wpkh', 'testnet'],
     ['vpub', 'p2wpkh', 'testnet'],
   ])('follows the prefix %s', (prefix, scriptType, network) => {
-    expect(getOnlyCandidate(withPrefix(K, prefix)).descriptor).toMatchObject({
+    expect(getOnlyCandidate(replaceKeyPrefix(K, prefix)).descriptor).toMatchObject({
       scriptType,
       network,
     });
   });
 
-  it.each([K, withPrefix(K, 'tpub')])('is left to the user for the bare key %#', key => {
+  it.each([K, replaceKeyPrefix(K, 'tpub')])('is left to the user for the bare key %#', key => {
     expect(listScriptTypes(key)).toEqual(['p2wpkh', 'p2tr', 'p2sh-p2wpkh', 'p2pkh']);
     expect(parseWalletExport(key).choice).toBe('script_type');
   });
@@ -402,7 +402,7 @@ describe('multisig setup text', () => {
 
   it('offers P2WSH too when Zpub keys have no format', () => {
     const { candidates } = parseWalletExport(
-      withoutFormat.replace(/xpub\w+/g, key => withPrefix(key, 'Zpub')),
+      withoutFormat.replace(/xpub\w+/g, key => replaceKeyPrefix(key, 'Zpub')),
     );
 
     expect(candidates).toMatchObject([
@@ -529,7 +529,7 @@ describe('Electrum', () => {
   it.each(['x#/', 'x#'])('reads a multisig with keystores named %s', pattern => {
     const keystores = [A, B, C].map((key, index) => [
       pattern.replace('#', `${index + 1}`),
-      { xpub: withPrefix(key, 'Zpub') },
+      { xpub: replaceKeyPrefix(key, 'Zpub') },
     ]);
     const text = JSON.stringify({ wallet_type: '2of3', ...Object.fromEntries(keystores) });
 
@@ -603,7 +603,7 @@ describe('text that is no wallet', () => {
     ['a key in lower case', K.toLowerCase(), 'key_invalid'],
     ...['Ypub', 'Zpub', 'Upub', 'Vpub'].map(prefix => [
       `a ${prefix}`,
-      withPrefix(A, prefix),
+      replaceKeyPrefix(A, prefix),
       'cosigner_only',
     ]),
     ['a key with purpose 48', `[73c5da0a/48h/0h/0h/2h]${A}`, 'cosigner_only'],
@@ -615,7 +615,7 @@ describe('text that is no wallet', () => {
     ],
     [
       "Coldcard's cosigner",
-      JSON.stringify({ xfp: '73C5DA0A', p2wsh: withPrefix(A, 'Zpub') }),
+      JSON.stringify({ xfp: '73C5DA0A', p2wsh: replaceKeyPrefix(A, 'Zpub') }),
       'cosigner_only',
     ],
     ['cosigner keys with no threshold', [A, B, C].join('\n'), 'multisig_policy_missing'],

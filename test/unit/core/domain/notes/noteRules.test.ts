@@ -1,5 +1,6 @@
 import { TEST_VECTOR_PHRASE } from '../../../../../dev/fakes/secretVectors';
 import { parseNote, truncateNote } from '../../../../../src/core/domain/notes/noteRules';
+import { matchError } from '../../../../support/matchError';
 
 describe('parseNote', () => {
   it('trims the text and normalizes line endings', () => {
@@ -15,15 +16,11 @@ describe('parseNote', () => {
   });
 
   it('rejects 201 code points', () => {
-    expect(() => parseNote('é'.repeat(201))).toThrow(
-      expect.objectContaining({ code: 'note_too_long' }),
-    );
+    expect(() => parseNote('é'.repeat(201))).toThrow(matchError('note_too_long'));
   });
 
   it('rejects a recovery phrase inside other text', () => {
-    expect(() => parseNote(`Backup: ${TEST_VECTOR_PHRASE}`)).toThrow(
-      expect.objectContaining({ code: 'secret_rejected' }),
-    );
+    expect(() => parseNote(`Backup: ${TEST_VECTOR_PHRASE}`)).toThrow(matchError('secret_rejected'));
   });
 });
 

@@ -1,5 +1,6 @@
 import { TEST_VECTOR_PHRASE } from '../../../../../dev/fakes/secretVectors';
 import { parseConnectionString } from '../../../../../src/core/domain/source/connectionString';
+import { matchError } from '../../../../support/matchError';
 
 const ONION_HOST = `${'a'.repeat(56)}.onion`;
 
@@ -42,5 +43,5 @@ it.each([
   ['short.onion:50001', 'onion_invalid'],
   [TEST_VECTOR_PHRASE, 'secret_rejected'],
 ])('refuses %j with %s', (text, code) => {
-  expect(() => parseConnectionString(text)).toThrow(expect.objectContaining({ code }));
+  expect(() => parseConnectionString(text)).toThrow(matchError(code));
 });

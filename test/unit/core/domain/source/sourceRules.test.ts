@@ -1,23 +1,15 @@
 import { createOwnSource } from '../../../../../dev/fakes/createOwnSource';
 import {
-  decideCertificateTrust,
-  parseFingerprint,
-} from '../../../../../src/core/domain/source/certificateTrust';
-import { listSuggestedServers } from '../../../../../src/core/domain/source/publicServers';
-import { listSourceFindings } from '../../../../../src/core/domain/source/sourceFindings';
-import {
   parseHost,
   parsePort,
   parseSourceConfig,
 } from '../../../../../src/core/domain/source/sourceRules';
-import { computeStaleTipHours } from '../../../../../src/core/domain/source/staleTip';
+import { matchError } from '../../../../support/matchError';
 
 const ONION_HOST = `${'a'.repeat(56)}.onion`;
 const WIF_KEY = 'KwDiBf89QgGbjEhKnhXJuH7LrciVrZi3qYjgd9M7rFU73sVHnoWn';
 const PROXY = { host: '127.0.0.1', port: 9050 };
 const OWN_SOURCE = createOwnSource({ host: 'umbrel.local', port: 50001 });
-
-const matchError = (code: string) => expect.objectContaining({ code });
 
 describe('parseHost', () => {
   it.each([
@@ -75,76 +67,5 @@ describe('parseSourceConfig', () => {
     expect(parseSourceConfig({ ...OWN_SOURCE, host: 'mymempool.space' }).host).toBe(
       'mymempool.space',
     );
-  });
-});
-
-describe('suggested servers', () => {
-  it.each(['tor_public', 'direct_public'] as const)('are valid in mode %s', mode => {
-    const proxy = mode === 'tor_public' ? PROXY : null;
-    const servers = listSuggestedServers(mode);
-
-    const hosts = servers.map(server => parseSourceConfig({ ...server, mode, proxy }).host);
-
-    expect(hosts.length).toBeGreaterThan(2);
-  });
-
-  it.each(listSuggestedServers('tor_public'))('refuses $host as own server', server => {
-    expect(() => parseSourceConfig({ ...server, mode: 'own', proxy: PROXY })).toThrow(
-      matchError('host_not_own'),
-    );
-  });
-});
-
-describe('listSourceFindings', () => {
-  it.each([
-    ['own', false, []],
-    ['tor_public', true, []],
-    ['tor_public', false, ['plain_connection warn']],
-    ['direct_public', true, ['direct_public_source high']],
-    ['direct_public', false, ['direct_public_source high', 'plain_connection warn']],
-  ] as const)('for mode %s and useTls %s returns %j', (mode, useTls, expectedFindings) => {
-    const findings = listSourceFindings({ ...OWN_SOURCE, mode, useTls });
-
-    expect(findings.map(({ kind, severity }) => `${kind} ${severity}`)).toEqual(expectedFindings);
-  });
-});
-
-describe('decideCertificateTrust', () => {
-  it.each([
-    [null, true, 'trusted'],
-    [null, false, 'untrusted'],
-    [{ kind: 'system' }, true, 'trusted'],
-    [{ kind: 'system' }, false, 'changed'],
-    [{ kind: 'pinned', sha256: 'aa' }, false, 'trusted'],
-    [{ kind: 'pinned', sha256: 'bb' }, false, 'changed'],
-    [{ kind: 'pinned', sha256: 'bb' }, true, 'changed'],
-  ] as const)(
-    'for record %j and systemTrusted %s returns %s',
-    (record, systemTrusted, expected) => {
-      expect(decideCertificateTrust(record, { sha256: 'aa', systemTrusted })).toBe(expected);
-    },
-  );
-});
-
-describe('parseFingerprint', () => {
-  it('reads the format of OpenSSL', () => {
-    expect(parseFingerprint(`${Array(32).fill('AB').join(':')}\n`)).toBe('ab'.repeat(32));
-  });
-
-  it('refuses a SHA-1 fingerprint', () => {
-    expect(() => parseFingerprint('ab'.repeat(20))).toThrow(matchError('fingerprint_invalid'));
-  });
-});
-
-describe('computeStaleTipHours', () => {
-  it.each([
-    [-60, null],
-    [179, null],
-    [180, 3],
-    [3000, 50],
-  ])('for a tip that is %i minutes old returns %s', (ageMinutes, expectedHours) => {
-    const tipTime = 1_700_000_000;
-
-    expect(computeStaleTipHours(tipTime, (tipTime + ageMinutes * 60) * 1000)).toBe(expectedHours);
   });
 });

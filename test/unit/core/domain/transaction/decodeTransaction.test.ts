@@ -2,6 +2,7 @@ import { Transaction } from 'bitcoinjs-lib';
 import { encodeAddress } from '../../../../../src/core/domain/descriptor/addressEncoding';
 import { decodeVerifiedTransaction } from '../../../../../src/core/domain/transaction/decodeTransaction';
 import { loadDecodedTransactions, loadSnapshot } from '../../../../fixtures/regtest';
+import { matchError } from '../../../../support/matchError';
 
 function buildTransactionPaying(valueSats: bigint) {
   const transaction = new Transaction();
@@ -44,7 +45,7 @@ it('rejects a transaction that hashes to another txid', () => {
   const txid = buildTransactionPaying(1n).getId();
 
   expect(() => decodeVerifiedTransaction(txid, buildTransactionPaying(2n).toHex())).toThrow(
-    expect.objectContaining({ code: 'transaction_invalid' }),
+    matchError('transaction_invalid'),
   );
 });
 
@@ -52,6 +53,6 @@ it('rejects outputs above 21 million BTC', () => {
   const transaction = buildTransactionPaying(2_100_000_000_000_001n);
 
   expect(() => decodeVerifiedTransaction(transaction.getId(), transaction.toHex())).toThrow(
-    expect.objectContaining({ code: 'transaction_invalid' }),
+    matchError('transaction_invalid'),
   );
 });

@@ -1,27 +1,27 @@
 import { CBORTag, encodeCBOR } from '@levischuck/tiny-cbor';
 import { HDKey } from '@scure/bip32';
 import fc from 'fast-check';
-import { assembleFrames } from '../../../../../dev/cli/assembleFrames';
+import { assembleFrames } from '../../../../../../dev/cli/assembleFrames';
 import {
   encodeBbqrFrames,
   encodeCborAsUrFrames,
   encodeSpecterFrames,
   encodeUrFrames,
-} from '../../../../../dev/fakes/qrFrames';
+} from '../../../../../../dev/fakes/qrFrames';
 import {
   EXPORTED_WALLETS,
   listAccountKeys,
   SAMPLE_EXPORTS,
-} from '../../../../../dev/fakes/sampleExports';
-import { TEST_VECTOR_PHRASE } from '../../../../../dev/fakes/secretVectors';
-import { detectSecret } from '../../../../../src/core/domain/import/detectSecret';
-import { parseWalletExport } from '../../../../../src/core/domain/import/parseWalletExport';
-import { QrFrameAssembler } from '../../../../../src/core/domain/import/qr/QrFrameAssembler';
+} from '../../../../../../dev/fakes/sampleExports';
+import { TEST_VECTOR_PHRASE } from '../../../../../../dev/fakes/secretVectors';
+import { detectSecret } from '../../../../../../src/core/domain/import/detectSecret';
+import { parseWalletExport } from '../../../../../../src/core/domain/import/parseWalletExport';
+import { QrFrameAssembler } from '../../../../../../src/core/domain/import/qr/QrFrameAssembler';
 import {
   getErrorCode,
   getImportErrorCode,
   importFirstAddresses,
-} from '../../../../support/importOutcomes';
+} from '../../../../../support/importOutcomes';
 
 const { segwit, nested, multisig } = EXPORTED_WALLETS;
 const TEXT = `${SAMPLE_EXPORTS.coldcardMultisig.text}\n# Épargne 🙂`;
