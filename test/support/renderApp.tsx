@@ -4,7 +4,7 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { createFakeDeviceServices } from '../../dev/fakes/createFakeDeviceServices';
 import { createOwnSource } from '../../dev/fakes/createOwnSource';
 import { FakeChain } from '../../dev/fakes/FakeChain';
-import { FakeConnector } from '../../dev/fakes/FakeChainSource';
+import { FakeConnector } from '../../dev/fakes/FakeConnector';
 import type { FakeElectrumServer } from '../../dev/fakes/FakeElectrumServer';
 import { connectNodeSocket } from '../../dev/node/connectNodeSocket';
 import { createSqlCipherFile } from '../../dev/node/createSqlCipherFile';

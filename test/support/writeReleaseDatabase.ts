@@ -3,7 +3,7 @@ import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { SELF_SIGNED_CERTIFICATE } from '../../dev/fakes/certificates';
 import { FakeChain } from '../../dev/fakes/FakeChain';
-import { FakeConnector } from '../../dev/fakes/FakeChainSource';
+import { FakeConnector } from '../../dev/fakes/FakeConnector';
 import { createSqlCipherFile } from '../../dev/node/createSqlCipherFile';
 import { openNodeServices } from '../../dev/node/openNodeServices';
 import { version } from '../../package.json';

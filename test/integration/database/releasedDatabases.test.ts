@@ -2,7 +2,7 @@ import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
 import { join, parse } from 'node:path';
 import { SELF_SIGNED_CERTIFICATE } from '../../../dev/fakes/certificates';
 import { FakeChain } from '../../../dev/fakes/FakeChain';
-import { FakeConnector } from '../../../dev/fakes/FakeChainSource';
+import { FakeConnector } from '../../../dev/fakes/FakeConnector';
 import { createFakeDeviceServices } from '../../../dev/fakes/createFakeDeviceServices';
 import { createSqlCipherFile } from '../../../dev/node/createSqlCipherFile';
 import { DEVELOPMENT_KEY, openNodeServices } from '../../../dev/node/openNodeServices';

@@ -1,6 +1,6 @@
 import { createOwnSource } from '../../../dev/fakes/createOwnSource';
 import { FakeChain } from '../../../dev/fakes/FakeChain';
-import { FakeConnector } from '../../../dev/fakes/FakeChainSource';
+import { FakeConnector } from '../../../dev/fakes/FakeConnector';
 import { SampleWallet } from '../../../dev/fakes/SampleWallet';
 import { createSqlCipherFile } from '../../../dev/node/createSqlCipherFile';
 import { openNodeServices } from '../../../dev/node/openNodeServices';

@@ -54,7 +54,7 @@ describe('TransactionService.resolveInputs', () => {
     const { server, harness, parentTxids, resolveInputs } = await setUpPayment();
     server.interceptRequest = ({ params }) =>
       params[0] === parentTxids[0] ? { action: 'fail', error: 'internal error' } : undefined;
-    await expect(resolveInputs()).rejects.toThrow();
+    await expect(resolveInputs()).rejects.toMatchObject({ code: 'server_error' });
     server.interceptRequest = () => undefined;
     server.clearRequests();
 

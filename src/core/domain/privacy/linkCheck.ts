@@ -1,5 +1,6 @@
 import { formatNoteKey } from '../notes/noteRules';
 import type { Note } from '../notes/types';
+import { sumValues } from '../transaction/walletTransaction';
 import type { AddressClusters } from './AddressClusters';
 import { isDust } from './walletFindings';
 
@@ -116,8 +117,4 @@ function removeDuplicateNotes(notes: readonly Note[]): readonly Note[] {
   return notes.length < 2
     ? notes
     : [...new Map(notes.map(note => [formatNoteKey(note), note])).values()];
-}
-
-function sumValues(utxos: readonly LinkUtxo[]): number {
-  return utxos.reduce((totalSats, utxo) => totalSats + utxo.valueSats, 0);
 }

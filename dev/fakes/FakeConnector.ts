@@ -21,7 +21,7 @@ export interface ChainSourceCall {
   readonly parameter: string | number | null;
 }
 
-/** Opens `FakeChainSource`s on one chain. Pass `connect` to `createServices`. */
+/** Serves one chain without sockets. Pass `connect` to `createServices`. */
 export class FakeConnector {
   /** The configuration of every connection attempt, refused ones included. */
   readonly configs: SourceConfig[] = [];
