@@ -12,9 +12,6 @@ import { Text } from './base/Text';
 import { NoteLine } from './NoteLine';
 import { RowLine } from './RowLine';
 
-const MINIMUM_START_WIDTH = 90;
-const MINIMUM_CONTEXT_WIDTH = 200;
-
 interface AddressRowProps {
   readonly item: AddressListItem;
   /** For a list that spans wallets: adds the wallet's label and the chain. */
@@ -41,14 +38,12 @@ export const AddressRow = memo(function AddressRowContent({
       }
       title={
         <RowLine
-          minimumStartWidth={MINIMUM_START_WIDTH}
           start={<Text variant="mono">{elideAddress(address)}</Text>}
           end={item.isUsed && <Amount sats={item.balanceSats} network={item.network} />}
         />
       }
       subtitle={
         <RowLine
-          minimumStartWidth={showsWallet ? MINIMUM_CONTEXT_WIDTH : MINIMUM_START_WIDTH}
           start={
             <Text variant="caption" tone="secondary">
               {[...context, describeAddressUse(item)].join(' · ')}

@@ -2,19 +2,24 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../shared/theme/layout';
 
+/** A wrapping `start` never gets less width than this. */
+const MINIMUM_START_WIDTH = 64;
+
 interface RowLineProps {
   readonly start: ReactNode;
   readonly end?: ReactNode;
-  /** With less width than this left for `start`, `end` moves to the next line. */
-  readonly minimumStartWidth?: number;
+  /** Lets the text of `start` wrap. Otherwise `end` moves to the next line when both do not fit. */
+  readonly wrapsStart?: boolean;
 }
 
 /** One line of a list row, with content at both ends. */
-export function RowLine({ start, end, minimumStartWidth = 64 }: RowLineProps): ReactElement {
+export function RowLine({ start, end, wrapsStart = false }: RowLineProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.line}>
-      <View style={[styles.start, { flexBasis: minimumStartWidth * fontScale }]}>{start}</View>
+      <View style={[styles.start, wrapsStart && { flexBasis: MINIMUM_START_WIDTH * fontScale }]}>
+        {start}
+      </View>
       <View style={styles.end}>{end}</View>
     </View>
   );

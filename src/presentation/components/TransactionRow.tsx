@@ -63,6 +63,7 @@ export const TransactionRow = memo(function TransactionRowContent({
       leading={<IconTile {...KIND_ICONS[item.category.kind]} />}
       title={
         <RowLine
+          wrapsStart
           start={
             <Text variant="bodyStrong" numberOfLines={2}>
               {describeCategory(item.category)}
@@ -80,6 +81,7 @@ export const TransactionRow = memo(function TransactionRowContent({
       }
       subtitle={
         <RowLine
+          wrapsStart
           start={
             <Text variant="caption" tone="secondary">
               {details.filter(Boolean).join(' · ')}

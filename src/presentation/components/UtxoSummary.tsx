@@ -11,8 +11,6 @@ import { WrapRow } from './base/WrapRow';
 import { NoteLine } from './NoteLine';
 import { RowLine } from './RowLine';
 
-const MINIMUM_START_WIDTH = 110;
-
 interface SummarizedUtxo {
   readonly txid: string;
   readonly vout: number;
@@ -39,13 +37,8 @@ export function UtxoSummary({ utxo, status, walletLabel }: UtxoSummaryProps): Re
   return (
     <View style={styles.summary}>
       <View>
+        <RowLine start={<Amount sats={utxo.valueSats} network={utxo.network} />} end={status} />
         <RowLine
-          minimumStartWidth={MINIMUM_START_WIDTH}
-          start={<Amount sats={utxo.valueSats} network={utxo.network} />}
-          end={status}
-        />
-        <RowLine
-          minimumStartWidth={MINIMUM_START_WIDTH}
           start={
             <Text variant="monoSmall" tone="secondary">
               {elideAddress(utxo.address)}

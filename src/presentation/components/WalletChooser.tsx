@@ -97,7 +97,7 @@ function describeHistoryCheck(isOnline: boolean, hasSource: boolean): string {
     return 'This needs a blockchain source. You can choose by address without one.';
   }
   return isOnline
-    ? 'This shows the first addresses of each to your blockchain source.'
+    ? 'Your server then sees the first addresses of each choice.'
     : 'You are offline. You can still choose by address.';
 }
 

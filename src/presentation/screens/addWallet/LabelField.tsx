@@ -34,7 +34,7 @@ export function LabelField({ form }: { readonly form: WalletForm }): ReactElemen
       <TextField
         ref={field.ref}
         label="Label"
-        placeholder="A name that only you see"
+        placeholder="Only you see it"
         value={field.value}
         error={isSecretRejected ? null : fieldState.error?.message}
         isInvalid={isSecretRejected}

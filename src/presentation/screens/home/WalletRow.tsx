@@ -28,6 +28,7 @@ export function WalletRow({ wallet }: { readonly wallet: Wallet }): ReactElement
       leading={error ? <IconTile icon="alert" tone="high" /> : <IconTile icon={walletIcon} />}
       title={
         <RowLine
+          wrapsStart
           start={
             <Text variant="bodyStrong" numberOfLines={2}>
               {wallet.label}
@@ -40,7 +41,6 @@ export function WalletRow({ wallet }: { readonly wallet: Wallet }): ReactElement
       }
       subtitle={
         <RowLine
-          minimumStartWidth={pendingSats > 0 ? 104 : 90}
           start={
             pendingSats > 0 ? (
               <PendingAmount wallet={wallet} />

@@ -11,6 +11,7 @@ import { Badge } from '../../components/base/Badge';
 import { Text } from '../../components/base/Text';
 import { Touchable } from '../../components/base/Touchable';
 import { WrapRow } from '../../components/base/WrapRow';
+import { RowLine } from '../../components/RowLine';
 import { useAddressElider } from '../../hooks/useAddressElider';
 import { useCopyToClipboard } from '../../hooks/useCopyToClipboard';
 
@@ -87,21 +88,23 @@ export function EntryLine({
   children,
 }: EntryLineProps): ReactElement {
   const content = (
-    <>
-      <WrapRow style={styles.name}>
-        {children}
-        {isMine && <Badge label="Mine" tone="accent" />}
-      </WrapRow>
-      {valueSats === null ? (
-        <Text variant="caption" tone="secondary">
-          Unknown
-        </Text>
-      ) : (
-        <View>
+    <RowLine
+      start={
+        <WrapRow style={styles.name}>
+          {children}
+          {isMine && <Badge label="Mine" tone="accent" />}
+        </WrapRow>
+      }
+      end={
+        valueSats === null ? (
+          <Text variant="caption" tone="secondary">
+            Unknown
+          </Text>
+        ) : (
           <Amount variant="caption" sats={valueSats} network={network} showsUnit={false} />
-        </View>
-      )}
-    </>
+        )
+      }
+    />
   );
   return onPress ? (
     <Touchable feedback="highlight" onPress={onPress} style={styles.line}>
@@ -117,11 +120,9 @@ export function EntryLine({
 const styles = StyleSheet.create({
   line: {
     minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
+    justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
-  name: { flex: 1, rowGap: 2 },
+  name: { rowGap: 2 },
 });
