@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { selectGapLimit } from '../../src/core/application/import/selectGapLimit';
+import { selectGapLimit } from '../../src/core/domain/import/selectGapLimit';
 import type { Services } from '../../src/core/application/services';
 import { deriveAddressAtIndex } from '../../src/core/domain/descriptor/deriveAddress';
 import { parseDescriptor } from '../../src/core/domain/descriptor/parseDescriptor';

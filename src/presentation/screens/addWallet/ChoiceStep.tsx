@@ -5,7 +5,7 @@ import type {
 } from '../../../core/application/import/ImportService';
 import { formatDerivationPath } from '../../../core/domain/descriptor/formatDescriptor';
 import type { CandidateChoice } from '../../../core/domain/import/types';
-import { selectGapLimit } from '../../../core/application/import/selectGapLimit';
+import { selectGapLimit } from '../../../core/domain/import/selectGapLimit';
 import { BottomActionBar } from '../../components/base/BottomActionBar';
 import { Button } from '../../components/base/Button';
 import { Screen } from '../../components/base/Screen';

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import type { CandidatePreview } from '../../../core/application/import/ImportService';
-import { selectGapLimit } from '../../../core/application/import/selectGapLimit';
+import { selectGapLimit } from '../../../core/domain/import/selectGapLimit';
 import type { Wallet } from '../../../core/domain/wallet/types';
 import { RADIUS, SPACING } from '../../../shared/theme/layout';
 import { Badge } from '../../components/base/Badge';

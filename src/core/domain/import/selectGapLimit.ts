@@ -1,5 +1,5 @@
-import type { WalletCandidate } from '../../domain/import/types';
-import { DEFAULT_GAP_LIMIT } from '../../domain/wallet/walletRules';
+import { DEFAULT_GAP_LIMIT } from '../wallet/walletRules';
+import type { WalletCandidate } from './types';
 
 /** The user's own limit comes first, then the one that the export proposes. */
 export function selectGapLimit(candidate: WalletCandidate, chosenGapLimit: number | null): number {
