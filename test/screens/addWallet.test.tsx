@@ -109,6 +109,14 @@ describe('the form', () => {
     expect(screen.getByText('No change addresses')).toBeOnTheScreen();
   });
 
+  it('warns that an entry of the export is left out', async () => {
+    await openAddWallet();
+
+    await submitKeyText('Node', `wpkh(${BIP84_XPUB}/0/*)\ncombo(${BIP84_XPUB}/0/*)`);
+
+    expect(await screen.findByText('Part of this export is left out')).toBeOnTheScreen();
+  });
+
   it('goes back from the preview to the filled form', async () => {
     await openAddWallet();
     await submitKeyText('Savings', BIP84_ZPUB);

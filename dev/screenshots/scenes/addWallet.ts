@@ -81,8 +81,13 @@ const formScenes: Scene[] = [
   },
   {
     name: 'add-wallet-preview-warnings',
-    height: 1000,
-    runSteps: phone => submitKeyText(phone, 'Old', `pkh(${TEST_VECTOR_MASTER_XPUB}/7/*)`),
+    height: 1100,
+    runSteps: phone =>
+      submitKeyText(
+        phone,
+        'Old',
+        `pkh(${TEST_VECTOR_MASTER_XPUB}/7/*)\ncombo(${TEST_VECTOR_MASTER_XPUB}/8/*)`,
+      ),
   },
   {
     name: 'add-wallet-script-types',

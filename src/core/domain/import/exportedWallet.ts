@@ -9,6 +9,8 @@ export interface ExportedWallet {
   readonly bareKey?: string;
   /** The number of addresses of one chain that may be unused in a row. */
   readonly unusedAddressCount?: number;
+  /** The export also lists an entry that can hold funds and cannot be watched. */
+  readonly hasSkippedEntries?: boolean;
 }
 
 /** Valid entries that an export can list next to the wallets that can be watched. */
@@ -20,14 +22,14 @@ const UNSUPPORTED_ENTRY_CODES: readonly ErrorCode[] = [
 ];
 
 /**
- * Parses the entries of a multi-wallet export, leaving out lone keys and addresses unless nothing
- * else is there. Any other error is thrown, since the failing entry may be the holder's wallet.
+ * Parses the entries of a multi-wallet export, skipping unsupported ones unless nothing else is
+ * there. Any other error is thrown, since the failing entry may be the holder's wallet.
  */
-export function parseEntries<Entry, Result>(
+export function parseEntries<Entry, Result extends ExportedWallet>(
   entries: readonly Entry[],
   parseEntry: (entry: Entry) => readonly Result[],
 ): Result[] {
-  let firstError: AppError | undefined;
+  const skippedErrors: AppError[] = [];
   const results = entries.flatMap(entry => {
     try {
       return parseEntry(entry);
@@ -35,14 +37,17 @@ export function parseEntries<Entry, Result>(
       if (!hasErrorCode(error, ...UNSUPPORTED_ENTRY_CODES)) {
         throw error;
       }
-      firstError ??= error;
+      skippedErrors.push(error);
       return [];
     }
   });
+  const [firstError] = skippedErrors;
   if (results.length === 0 && firstError) {
     throw firstError;
   }
-  return results;
+  // Signers list their cosigner keys whether or not a multisig wallet uses them.
+  const hasSkippedEntries = skippedErrors.some(error => error.code !== 'cosigner_only');
+  return hasSkippedEntries ? results.map(result => ({ ...result, hasSkippedEntries })) : results;
 }
 
 /** Returns the wallets of the first parser that finds any. */

@@ -1,7 +1,7 @@
 import type { Descriptor } from '../descriptor/types';
 import type { WalletKind } from '../wallet/types';
 
-export type ImportWarning = 'master_key' | 'no_change_chain';
+export type ImportWarning = 'master_key' | 'no_change_chain' | 'entries_skipped';
 
 /** One wallet that the user can choose to watch. */
 export interface WalletCandidate {

@@ -28,13 +28,19 @@ function mergeDuplicates(wallets: readonly ExportedWallet[]): ExportedWallet[] {
   return [...walletsByIdentity.values()];
 }
 
-function listWarnings({ scriptType, keys }: Descriptor): ImportWarning[] {
+function listWarnings(
+  { scriptType, keys }: Descriptor,
+  hasSkippedEntries: boolean,
+): ImportWarning[] {
   const warnings: ImportWarning[] = [];
   if (scriptType !== 'multi' && decodeExtendedPublicKey(keys[0].extendedPublicKey).depth === 0) {
     warnings.push('master_key');
   }
   if (keys.some(key => key.changePath === null)) {
     warnings.push('no_change_chain');
+  }
+  if (hasSkippedEntries) {
+    warnings.push('entries_skipped');
   }
   return warnings;
 }
@@ -44,7 +50,7 @@ function shortenName(name: string): string | null {
   return characters.slice(0, MAX_LABEL_LENGTH).join('').trim() || null;
 }
 
-function toCandidate(wallet: ExportedWallet): WalletCandidate {
+function buildCandidate(wallet: ExportedWallet, hasSkippedEntries: boolean): WalletCandidate {
   const { descriptor, bareKey, name, unusedAddressCount = 0 } = wallet;
   return {
     descriptor,
@@ -53,13 +59,16 @@ function toCandidate(wallet: ExportedWallet): WalletCandidate {
     name: shortenName(name ?? ''),
     proposedGapLimit:
       unusedAddressCount > DEFAULT_GAP_LIMIT ? Math.min(unusedAddressCount, MAX_GAP_LIMIT) : null,
-    warnings: listWarnings(descriptor),
+    warnings: listWarnings(descriptor, hasSkippedEntries),
   };
 }
 
 /** Returns each distinct wallet once, the most common script type first. */
 export function buildCandidates(wallets: readonly ExportedWallet[]): WalletCandidate[] {
-  const candidates = mergeDuplicates(wallets).map(toCandidate);
+  const hasSkippedEntries = wallets.some(wallet => wallet.hasSkippedEntries);
+  const candidates = mergeDuplicates(wallets).map(wallet =>
+    buildCandidate(wallet, hasSkippedEntries),
+  );
   return SCRIPT_TYPE_ORDER.flatMap(scriptType =>
     candidates.filter(({ descriptor }) => descriptor.scriptType === scriptType),
   );

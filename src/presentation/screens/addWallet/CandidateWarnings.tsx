@@ -13,6 +13,11 @@ const WARNING_TEXTS: Readonly<Record<ImportWarning, { title: string; message: st
     message:
       'This export has one list of addresses. If your wallet sends change to another list, that part of the balance will be missing.',
   },
+  entries_skipped: {
+    title: 'Part of this export is left out',
+    message:
+      'It also lists single addresses, single keys or scripts that Satglass cannot watch. Any bitcoin they hold will be missing from the balance.',
+  },
 };
 
 interface CandidateWarningsProps {

@@ -331,6 +331,16 @@ describe('Bitcoin Core', () => {
     expect(importFirstAddresses(text)).toEqual([SEGWIT_ADDRESS]);
   });
 
+  it.each([
+    ['an address', `addr(${LEGACY_ADDRESS})`],
+    ['a single key', `wpkh(${A}/0/5)`],
+    ['a combo() script', `combo(${A}/0/*)`],
+  ])('warns when it leaves out %s', (_entryName, desc) => {
+    const text = buildCoreListing([{ desc }, { desc: `wpkh(${K}/0/*)` }]);
+
+    expect(getOnlyCandidate(text).warnings).toEqual(['entries_skipped']);
+  });
+
   it('does not offer a signing key in the place of a miniscript wallet', () => {
     const text = buildCoreListing([
       { desc: `wpkh(${K}/0/*)` },
@@ -704,5 +714,23 @@ describe('a mutated export', () => {
       }),
       { seed: 5, numRuns: 250 },
     );
+  });
+});
+
+describe('the entries_skipped warning', () => {
+  it('is raised for an address in a list of descriptors', () => {
+    const text = `wpkh(${K}/0/*)\naddr(${LEGACY_ADDRESS})`;
+
+    expect(getOnlyCandidate(text).warnings).toEqual(['entries_skipped']);
+  });
+
+  it('is not raised for a cosigner key in a list of descriptors', () => {
+    expect(getOnlyCandidate(`wpkh(${K}/0/*)\nwsh(cosigner(${A}))`).warnings).toEqual([]);
+  });
+
+  it.each(SAMPLES)('is not raised for the sample %s', (_sampleName, { text }) => {
+    const warnings = parseWalletExport(text).candidates.flatMap(candidate => candidate.warnings);
+
+    expect(warnings).not.toContain('entries_skipped');
   });
 });
