@@ -16,8 +16,7 @@ import { Text } from './base/Text';
 import { ConfirmationStatus } from './ConfirmationStatus';
 import { NoteLine } from './NoteLine';
 import { RowLine } from './RowLine';
-
-const NO_BREAK_SPACE = '\u00A0';
+import { SeparatedCaptions } from './SeparatedCaptions';
 
 const KIND_ICONS: Readonly<Record<TransactionKind, { icon: IconName; tone: Tone }>> = {
   received: { icon: 'arrow-bottom-left', tone: 'success' },
@@ -53,10 +52,9 @@ export const TransactionRow = memo(function TransactionRowContent({
     feeSats === null
       ? null
       : `${FEE_NAMES[item.feePayer]} ${formatAmount(feeSats, network, { unit: 'sats' })}`;
-  // A narrow row wraps before the fee, never inside it.
   const details = showsWallet
     ? [item.walletLabel, date]
-    : [date.replace(/^./, letter => letter.toUpperCase()), fee?.replace(/ /g, NO_BREAK_SPACE)];
+    : [date.replace(/^./, letter => letter.toUpperCase()), fee];
 
   return (
     <ListRow
@@ -82,11 +80,7 @@ export const TransactionRow = memo(function TransactionRowContent({
       subtitle={
         <RowLine
           wrapsStart
-          start={
-            <Text variant="caption" tone="secondary">
-              {details.filter(Boolean).join(' · ')}
-            </Text>
-          }
+          start={<SeparatedCaptions captions={details.filter(detail => detail !== null)} />}
           end={<ConfirmationStatus confirmationCount={item.confirmationCount} />}
         />
       }

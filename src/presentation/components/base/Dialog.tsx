@@ -37,6 +37,7 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<ScrollView>(null);
   const revealProps = useRevealFocusedInput(scrollRef);
+  const hasFooter = Boolean(footer);
   const cardStyle = {
     backgroundColor: colors.surface,
     borderColor: colors.border,
@@ -51,7 +52,7 @@ export function Dialog({
             ref={scrollRef}
             {...revealProps}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, hasFooter && styles.contentAboveFooter]}
           >
             {icon !== undefined && <IconTile icon={icon} tone={tone} size={48} />}
             <View style={styles.texts}>
@@ -62,7 +63,7 @@ export function Dialog({
             </View>
             {children}
           </ScrollView>
-          {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+          {hasFooter && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Overlay>
@@ -86,6 +87,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   content: { padding: SPACING.screen, gap: SPACING.lg },
+  // The rest of the gap is the footer's padding, which does not scroll.
+  contentAboveFooter: { paddingBottom: SPACING.xs },
   texts: { gap: 6 },
-  footer: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.screen, gap: SPACING.sm },
+  footer: { padding: SPACING.screen, paddingTop: SPACING.lg, gap: SPACING.sm },
 });

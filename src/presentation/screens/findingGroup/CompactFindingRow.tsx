@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { FindingItem } from '../../../core/application/ports/findingRepository';
 import { SPACING } from '../../../shared/theme/layout';
 import { Button } from '../../components/base/Button';
@@ -10,6 +10,9 @@ import { useSetReviewed } from '../../hooks/useSetReviewed';
 import { describeFinding, describeFindingDate } from '../../text/findingTexts';
 import { elideRef } from '../../text/refTexts';
 
+/** Fits an elided outpoint with the row's padding. With less, the button moves to its own line. */
+const MIN_FINDING_WIDTH = 176;
+
 interface CompactFindingRowProps {
   readonly walletId: string;
   readonly finding: FindingItem;
@@ -19,13 +22,14 @@ interface CompactFindingRowProps {
 export function CompactFindingRow({ walletId, finding }: CompactFindingRowProps): ReactElement {
   const openRef = useOpenRef();
   const setReviewed = useSetReviewed();
+  const { fontScale } = useWindowDimensions();
   const { kind, refType, refId, isReviewed } = finding;
   const { title } = describeFinding(finding, false);
   const refText = refType === 'source' ? refId : elideRef({ refType, refId });
 
   return (
     <View style={styles.row}>
-      <View style={styles.finding}>
+      <View style={[styles.finding, { flexBasis: MIN_FINDING_WIDTH * fontScale }]}>
         <ListRow
           title={title}
           subtitle={
@@ -55,6 +59,12 @@ export function CompactFindingRow({ walletId, finding }: CompactFindingRowProps)
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.lg },
-  finding: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    paddingRight: SPACING.lg,
+  },
+  finding: { flexGrow: 1, flexShrink: 1 },
 });
