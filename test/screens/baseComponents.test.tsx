@@ -11,7 +11,9 @@ import {
 } from '../../src/presentation/components/base/amountSize';
 import { Button } from '../../src/presentation/components/base/Button';
 import { Dialog } from '../../src/presentation/components/base/Dialog';
+import { ErrorNotice } from '../../src/presentation/components/base/ErrorNotice';
 import { DISMISSAL_DELAY_MS } from '../../src/presentation/components/base/modalQueue';
+import { Notice } from '../../src/presentation/components/base/Notice';
 import { Screen } from '../../src/presentation/components/base/Screen';
 import { Text } from '../../src/presentation/components/base/Text';
 import { TextField } from '../../src/presentation/components/base/TextField';
@@ -109,6 +111,22 @@ describe('TextField', () => {
     render(<TextField label="Label" error="Enter a label." />);
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Enter a label.');
+  });
+});
+
+describe('Notice', () => {
+  it('announces the message and advice of an error to screen readers', () => {
+    render(<ErrorNotice error={{ message: 'No answer.', advice: 'Check the host.' }} />);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'No answer. Check the host.',
+    );
+  });
+
+  it('does not announce a warning', () => {
+    render(<Notice tone="warn" title="Already used" />);
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith('Already used');
   });
 });
 

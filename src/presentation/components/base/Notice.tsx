@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../../shared/theme/colors';
 import { RADIUS, SPACING } from '../../../shared/theme/layout';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -32,6 +33,7 @@ interface NoticeProps {
   readonly children?: ReactNode;
 }
 
+/** Screen readers announce a notice of tone "high" on both platforms. iOS has no live regions. */
 export function Notice({
   title,
   message,
@@ -41,8 +43,13 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { tints } = useTheme();
+  const isAnnounced = tone === 'high';
+  useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join(' ') : null);
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: tints[tone] }]}>
+    <View
+      aria-live={isAnnounced ? 'off' : 'polite'}
+      style={[styles.notice, { backgroundColor: tints[tone] }]}
+    >
       <Icon name={icon} size={22} tone={tone} />
       <View style={styles.body}>
         <Text variant="bodyStrong" tone={tone}>
