@@ -5,6 +5,7 @@ import { FakeChain } from '../../dev/fakes/FakeChain';
 import { SampleWallet } from '../../dev/fakes/SampleWallet';
 import { AppError } from '../../src/core/domain/errors/AppError';
 import { prepareApp, renderApp, type AppOptions } from '../support/renderApp';
+import { pressControls } from '../support/userActions';
 
 const SAVINGS = new SampleWallet('Savings');
 const COLD = new SampleWallet('Cold storage');
@@ -225,7 +226,7 @@ describe('Wallet Detail', () => {
     app.connector.beforeCall = call => call.method === 'getTx' && new Promise(() => undefined);
     await app.launch();
 
-    await pressText('Savings');
+    await pressControls(/^Savings/);
 
     await expectText('41 of 41');
     await expectText('0 of 1');
@@ -237,7 +238,7 @@ describe('Wallet Detail', () => {
     const app = await prepareApp(buildOptions(chain));
     chain.disconnectBlocks(10);
     await app.launch();
-    await pressText('Savings');
+    await pressControls(/^Savings/);
 
     await pressText('Use this server anyway');
 
@@ -248,7 +249,7 @@ describe('Wallet Detail', () => {
     const app = await prepareApp(buildOptions(new FakeChain()));
     app.connector.connectionError = new AppError('certificate_changed', 'changed');
     await app.launch();
-    await pressText('Savings');
+    await pressControls(/^Savings/);
 
     await pressText('Review certificate');
 
