@@ -59,6 +59,15 @@ describe('the form', () => {
     expect(await screen.findByText('Already added.')).toBeOnTheScreen();
   });
 
+  it('reports a clipboard that cannot be read', async () => {
+    const app = await openAddWallet();
+    jest.spyOn(app.device.clipboard, 'readText').mockRejectedValue(new Error('read failed'));
+
+    await pressControls('Paste');
+
+    expect(await screen.findByText('Something went wrong.')).toBeOnTheScreen();
+  });
+
   it('reports an empty clipboard and keeps the key text', async () => {
     const app = await openAddWallet();
     await typeText(KEY_FIELD_LABEL, BIP84_ZPUB);
@@ -100,21 +109,16 @@ describe('the form', () => {
     expect(await saveWallet(app)).toMatchObject({ label: 'Node wallet', gapLimit: 64 });
   });
 
-  it('warns about a master key and a missing change chain', async () => {
+  it.each([
+    ['This is a master key', `pkh(${TEST_VECTOR_MASTER_XPUB}/0/*)`],
+    ['No change addresses', `pkh(${BIP84_XPUB}/7/*)`],
+    ['Part of this export is left out', `wpkh(${BIP84_XPUB}/0/*)\ncombo(${BIP84_XPUB}/0/*)`],
+  ])('shows the warning "%s"', async (expectedTitle, keyText) => {
     await openAddWallet();
 
-    await submitKeyText('Old', `pkh(${TEST_VECTOR_MASTER_XPUB}/7/*)`);
+    await submitKeyText('Old', keyText);
 
-    expect(await screen.findByText('This is a master key')).toBeOnTheScreen();
-    expect(screen.getByText('No change addresses')).toBeOnTheScreen();
-  });
-
-  it('warns that an entry of the export is left out', async () => {
-    await openAddWallet();
-
-    await submitKeyText('Node', `wpkh(${BIP84_XPUB}/0/*)\ncombo(${BIP84_XPUB}/0/*)`);
-
-    expect(await screen.findByText('Part of this export is left out')).toBeOnTheScreen();
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   });
 
   it('goes back from the preview to the filled form', async () => {
@@ -332,5 +336,17 @@ describe('the scanner', () => {
     await pressControls('Paste instead');
 
     expect(await screen.findByText(PREVIEW_HEADING)).toBeOnTheScreen();
+  });
+
+  it('reports a clipboard that cannot be read', async () => {
+    const app = await renderApp();
+    app.device.qrScanner.isCameraAvailable = false;
+    jest.spyOn(app.device.clipboard, 'readText').mockRejectedValue(new Error('read failed'));
+    await pressControls('Scan QR');
+    await screen.findByText('No camera is available');
+
+    await pressControls('Paste instead');
+
+    expect(await screen.findByText('Something went wrong.')).toBeOnTheScreen();
   });
 });

@@ -25,7 +25,7 @@ export interface ScannerProps {
 export function Scanner({ title, hint, onScanned, onClose }: ScannerProps): ReactElement {
   const { Camera } = useServices().device.qrScanner;
   const { status, openSettings, markUnavailable } = useCameraAccess();
-  const { progress, failure, addFrame, pasteText, restart } = useQrAssembly(onScanned);
+  const { progress, failure, addFrame, pasteText, restartScan } = useQrAssembly(onScanned);
   const canUseCamera = status === 'requesting' || status === 'granted';
 
   const actionBar = (
@@ -36,7 +36,7 @@ export function Scanner({ title, hint, onScanned, onClose }: ScannerProps): Reac
         onPress={pasteText}
       />
       {status === 'denied' && <Button label="Open settings" onPress={openSettings} />}
-      {canUseCamera && failure !== null && <Button label="Scan again" onPress={restart} />}
+      {canUseCamera && failure !== null && <Button label="Scan again" onPress={restartScan} />}
     </BottomActionBar>
   );
 

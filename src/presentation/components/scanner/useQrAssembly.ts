@@ -16,10 +16,10 @@ interface QrAssembly {
   readonly failure: ScanFailure | null;
   readonly addFrame: (frame: string) => void;
   readonly pasteText: () => Promise<void>;
-  readonly restart: () => void;
+  readonly restartScan: () => void;
 }
 
-/** Calls `onComplete` at most once. After a failure, frames are ignored until `restart`. */
+/** Calls `onComplete` at most once. After a failure, frames are ignored until `restartScan`. */
 export function useQrAssembly(onComplete: (text: string) => void): QrAssembly {
   const { clipboard } = useServices().device;
   // Null while frames are ignored. It is a ref because several frames can arrive between renders.
@@ -28,7 +28,7 @@ export function useQrAssembly(onComplete: (text: string) => void): QrAssembly {
   const [progress, setProgress] = useState<number | null>(null);
   const [failure, setFailure] = useState<ScanFailure | null>(null);
 
-  function restart(): void {
+  function restartScan(): void {
     assembler.current = new QrFrameAssembler();
     setProgress(null);
     setFailure(null);
@@ -63,14 +63,18 @@ export function useQrAssembly(onComplete: (text: string) => void): QrAssembly {
   }
 
   async function pasteText(): Promise<void> {
-    restart();
-    const text = await clipboard.readText();
-    if (text.trim() === '') {
-      stopWithFailure({ kind: 'error', error: EMPTY_CLIPBOARD_TEXT });
-    } else {
-      addText(text, true);
+    restartScan();
+    try {
+      const text = await clipboard.readText();
+      if (text.trim() === '') {
+        stopWithFailure({ kind: 'error', error: EMPTY_CLIPBOARD_TEXT });
+      } else {
+        addText(text, true);
+      }
+    } catch (error) {
+      stopWithFailure({ kind: 'error', error: describeError(error) });
     }
   }
 
-  return { progress, failure, addFrame: frame => addText(frame, false), pasteText, restart };
+  return { progress, failure, addFrame: frame => addText(frame, false), pasteText, restartScan };
 }

@@ -53,12 +53,16 @@ export function useKeyInput(form: WalletForm): KeyInput {
   }
 
   async function pasteText(): Promise<void> {
-    const text = await device.clipboard.readText();
-    if (text.trim() === '') {
-      resetRejection();
-      setError(EMPTY_CLIPBOARD_TEXT);
-    } else {
-      changeText(text);
+    try {
+      const text = await device.clipboard.readText();
+      if (text.trim() === '') {
+        resetRejection();
+        setError(EMPTY_CLIPBOARD_TEXT);
+      } else {
+        changeText(text);
+      }
+    } catch (clipboardError) {
+      setError(describeError(clipboardError));
     }
   }
 
