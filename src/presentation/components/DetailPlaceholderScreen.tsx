@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import type { DatabaseQuery } from '../hooks/useDatabaseQuery';
 import { Button } from './base/Button';
 import { EmptyState } from './base/EmptyState';
-import { ErrorNotice } from './base/ErrorNotice';
 import { Screen } from './base/Screen';
-import { SkeletonRows } from './base/SkeletonRows';
+import { LoadingScreen } from './LoadingScreen';
 
 interface DetailPlaceholderScreenProps {
   readonly title: string;
@@ -24,19 +23,14 @@ export function DetailPlaceholderScreen({
 }: DetailPlaceholderScreenProps): ReactElement {
   const navigation = useNavigation();
 
-  function renderBody(): ReactElement {
-    if (query.error !== null) {
-      return <ErrorNotice error={query.error} onRetry={query.reload} />;
-    }
-    if (query.data === undefined) {
-      return <SkeletonRows rowCount={5} />;
-    }
-    return (
+  if (query.error !== null || query.data === undefined) {
+    return <LoadingScreen title={title} error={query.error} onRetry={query.reload} />;
+  }
+  return (
+    <Screen title={title}>
       <EmptyState icon="text-box-remove-outline" title={missingTitle} message={missingMessage}>
         <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
       </EmptyState>
-    );
-  }
-
-  return <Screen title={title}>{renderBody()}</Screen>;
+    </Screen>
+  );
 }

@@ -8,12 +8,12 @@ import { useAmountFormatter } from '../hooks/useAmountFormatter';
 import { useNow } from '../hooks/useNow';
 import { describeCategory, FEE_NAMES } from '../text/transactionTexts';
 import { Amount } from './base/Amount';
-import { Badge } from './base/Badge';
 import type { IconName } from './base/Icon';
 import { IconTile } from './base/IconTile';
 import { ListRow } from './base/ListRow';
 import { Text } from './base/Text';
 import { ConfirmationStatus } from './ConfirmationStatus';
+import { ImmatureBadge } from './ImmatureStatus';
 import { NoteLine } from './NoteLine';
 import { RowLine } from './RowLine';
 import { SeparatedCaptions } from './SeparatedCaptions';
@@ -86,7 +86,7 @@ export const TransactionRow = memo(function TransactionRowContent({
       }
       onPress={() => navigation.navigate('TransactionDetail', { walletId, txid })}
     >
-      {item.isImmature && <Badge label="Not spendable yet" tone="info" icon="timer-sand" />}
+      {item.isImmature && <ImmatureBadge />}
       <NoteLine note={item.note} />
     </ListRow>
   );

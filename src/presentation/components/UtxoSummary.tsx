@@ -8,6 +8,7 @@ import { Amount } from './base/Amount';
 import { Badge } from './base/Badge';
 import { Text } from './base/Text';
 import { WrapRow } from './base/WrapRow';
+import { ImmatureBadge } from './ImmatureStatus';
 import { NoteLine } from './NoteLine';
 import { RowLine } from './RowLine';
 
@@ -60,7 +61,7 @@ export function UtxoSummary({ utxo, status, walletLabel }: UtxoSummaryProps): Re
           {isDust && (
             <Badge label="Dust" tone="warn" icon={FINDING_KIND_TEXTS.dust_received.icon} />
           )}
-          {isImmature && <Badge label="Not spendable yet" tone="info" icon="timer-sand" />}
+          {isImmature && <ImmatureBadge />}
         </WrapRow>
       )}
       <NoteLine note={utxo.note} />

@@ -3,7 +3,7 @@ import type {
   TransactionCategory,
 } from '../../core/domain/transaction/classifyTransaction';
 import { COINBASE_MATURITY } from '../../core/domain/transaction/confirmations';
-import { formatCount } from '../../shared/format/number';
+import { formatCount, formatInteger } from '../../shared/format/number';
 
 export type TransactionSide = 'in' | 'out';
 
@@ -34,6 +34,10 @@ export function describeCategory(category: TransactionCategory): string {
     case 'transfer_out':
       return `To ${category.peerLabel}`;
   }
+}
+
+export function describeBlockHeight(blockHeight: number | null): string {
+  return blockHeight === null ? 'Not in a block yet' : formatInteger(blockHeight);
 }
 
 export function describeImmaturity(confirmationCount: number): string {

@@ -10,9 +10,14 @@ export function formatDate(timeMs: number): string {
   return dayjs(timeMs).format('D MMM YYYY');
 }
 
+/** Returns "24 Jul". */
+export function formatDayAndMonth(timeMs: number): string {
+  return dayjs(timeMs).format('D MMM');
+}
+
 /** Returns "24 Jul", with the year when it is not the current one. */
 function formatShortDate(timeMs: number, nowMs: number): string {
-  return dayjs(timeMs).isSame(nowMs, 'year') ? dayjs(timeMs).format('D MMM') : formatDate(timeMs);
+  return dayjs(timeMs).isSame(nowMs, 'year') ? formatDayAndMonth(timeMs) : formatDate(timeMs);
 }
 
 /** Returns "24 Jul 2023, 04:31". */

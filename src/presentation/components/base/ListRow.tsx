@@ -9,12 +9,11 @@ import { Touchable } from './Touchable';
 /** With less width than this left for the texts, `trailing` moves below them. */
 const MIN_TEXT_WIDTH = 84;
 
-export interface ListRowProps {
+interface ListRowProps {
   /** A string gets the row's text style. An element is drawn as it is. */
   readonly title: ReactNode;
   readonly subtitle?: ReactNode;
   readonly titleTone?: Tone;
-  readonly titleLineCount?: number;
   readonly leading?: ReactNode;
   /** Stacked and right-aligned. */
   readonly trailing?: ReactNode;
@@ -31,7 +30,6 @@ export function ListRow({
   title,
   subtitle,
   titleTone,
-  titleLineCount,
   leading,
   trailing,
   children,
@@ -48,7 +46,7 @@ export function ListRow({
         <View style={styles.columns}>
           <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
             {typeof title === 'string' ? (
-              <Text variant="bodyStrong" tone={titleTone} numberOfLines={titleLineCount}>
+              <Text variant="bodyStrong" tone={titleTone}>
                 {title}
               </Text>
             ) : (

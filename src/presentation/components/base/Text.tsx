@@ -4,7 +4,7 @@ import type { Tone } from '../../../shared/theme/colors';
 import { MAX_FONT_SCALE, TYPOGRAPHY, type TextVariant } from '../../../shared/theme/typography';
 import { useTheme } from '../../hooks/useTheme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   readonly variant?: TextVariant;
   /** Defaults to "secondary" for the label variant, and to "primary" otherwise. */
   readonly tone?: Tone;

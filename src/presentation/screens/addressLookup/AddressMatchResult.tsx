@@ -12,6 +12,7 @@ import { showErrorToast, showToast } from '../../components/base/toast';
 import { ResultHeading } from '../../components/ResultHeading';
 import { useServices } from '../../hooks/useServices';
 import { useWallet } from '../../hooks/useWallet';
+import { CHAIN_NAMES } from '../../text/addressTexts';
 
 export function AddressMatchResult({ match }: { readonly match: AddressMatch }): ReactElement {
   const navigation = useNavigation();
@@ -58,7 +59,7 @@ export function AddressMatchResult({ match }: { readonly match: AddressMatch }):
       )}
       <ListCard>
         <DetailRow label="Wallet" value={wallet.label} />
-        <DetailRow label="Chain" value={chain === 'receive' ? 'Receive' : 'Change'} />
+        <DetailRow label="Chain" value={CHAIN_NAMES[chain]} />
         <DetailRow label="Index" value={`#${formatInteger(index)}`} />
         <DetailRow
           label="Address details"

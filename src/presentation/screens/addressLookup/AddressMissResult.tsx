@@ -12,6 +12,7 @@ import { ListRow } from '../../components/base/ListRow';
 import { Section } from '../../components/base/Section';
 import { Text } from '../../components/base/Text';
 import { ResultHeading } from '../../components/ResultHeading';
+import { CHAIN_NAMES } from '../../text/addressTexts';
 
 export function AddressMissResult({ miss }: { readonly miss: AddressMiss }): ReactElement {
   return (
@@ -48,9 +49,6 @@ function describeRanges({ wallet, ranges }: CheckedWallet, { network }: AddressM
     return `A ${wallet.network} wallet has no ${network} addresses`;
   }
   return ranges
-    .map(({ chain, addressCount }) => {
-      const chainName = chain === 'receive' ? 'Receive' : 'Change';
-      return `${chainName} #0–${formatInteger(addressCount - 1)}`;
-    })
+    .map(({ chain, addressCount }) => `${CHAIN_NAMES[chain]} #0–${formatInteger(addressCount - 1)}`)
     .join(' · ');
 }

@@ -8,10 +8,9 @@ import { formatCount, formatInteger } from '../../../shared/format/number';
 import { BottomActionBar } from '../../components/base/BottomActionBar';
 import { Button } from '../../components/base/Button';
 import { EmptyState } from '../../components/base/EmptyState';
-import { ErrorNotice } from '../../components/base/ErrorNotice';
 import { Screen } from '../../components/base/Screen';
-import { SkeletonRows } from '../../components/base/SkeletonRows';
 import { Text } from '../../components/base/Text';
+import { LoadingScreen } from '../../components/LoadingScreen';
 import { SectionListScreen, type CardSection } from '../../components/SectionListScreen';
 import { useDraft } from '../../hooks/useDraft';
 import { useUtxoClusters } from '../../hooks/useUtxoClusters';
@@ -48,11 +47,7 @@ export function LinkCheckScreen({ navigation, route }: ScreenProps<'LinkCheck'>)
   }
 
   if (error || !clusters || !wallet) {
-    return (
-      <Screen title={TITLE}>
-        {error ? <ErrorNotice error={error} onRetry={reload} /> : <SkeletonRows rowCount={6} />}
-      </Screen>
-    );
+    return <LoadingScreen title={TITLE} error={error} onRetry={reload} />;
   }
   if (clusters.length === 0) {
     return (

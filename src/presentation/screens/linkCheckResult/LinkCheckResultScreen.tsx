@@ -3,10 +3,9 @@ import { checkLinks } from '../../../core/domain/privacy/linkCheck';
 import { formatInteger } from '../../../shared/format/number';
 import { Button } from '../../components/base/Button';
 import { EmptyState } from '../../components/base/EmptyState';
-import { ErrorNotice } from '../../components/base/ErrorNotice';
 import { Screen } from '../../components/base/Screen';
-import { SkeletonRows } from '../../components/base/SkeletonRows';
 import { Text } from '../../components/base/Text';
+import { LoadingScreen } from '../../components/LoadingScreen';
 import { SectionListScreen } from '../../components/SectionListScreen';
 import { useUtxoClusters } from '../../hooks/useUtxoClusters';
 import { useWallet } from '../../hooks/useWallet';
@@ -39,11 +38,7 @@ export function LinkCheckResultScreen({
   );
 
   if (error || !clusters || !wallet) {
-    return (
-      <Screen title={TITLE}>
-        {error ? <ErrorNotice error={error} onRetry={reload} /> : <SkeletonRows rowCount={4} />}
-      </Screen>
-    );
+    return <LoadingScreen title={TITLE} error={error} onRetry={reload} />;
   }
   if (check === null) {
     return (

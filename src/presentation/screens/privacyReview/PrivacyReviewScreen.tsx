@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { findOldestSyncTime } from '../../../core/domain/wallet/networkTotals';
-import { ErrorNotice } from '../../components/base/ErrorNotice';
 import { ListCard } from '../../components/base/ListCard';
 import { OfflineBanner } from '../../components/base/OfflineBanner';
 import { Screen } from '../../components/base/Screen';
 import { Section } from '../../components/base/Section';
-import { SkeletonRows } from '../../components/base/SkeletonRows';
+import { LoadingScreen } from '../../components/LoadingScreen';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useServices } from '../../hooks/useServices';
 import { useSource } from '../../hooks/useSource';
@@ -26,11 +25,7 @@ export function PrivacyReviewScreen(): ReactElement {
   } = useDatabaseQuery(['privacyOverview'], () => privacyReview.getOverview());
 
   if (error || !overview) {
-    return (
-      <Screen title="Privacy review">
-        {error ? <ErrorNotice error={error} onRetry={reload} /> : <SkeletonRows rowCount={5} />}
-      </Screen>
-    );
+    return <LoadingScreen title="Privacy review" error={error} onRetry={reload} />;
   }
 
   const openGroups = overview.groups.filter(group => !group.isReviewed);

@@ -70,12 +70,12 @@ export function SourceSettingsScreen({
         icon="pulse"
         label="Test"
         isDisabled={!isOnline || actions.isSaving || testStatus === 'running'}
-        onPress={() => form.submit(actions.testSource)}
+        onPress={() => form.submitConfig(actions.testSource)}
       />
       <Button
         label="Save"
         isLoading={actions.isSaving}
-        onPress={() => form.submit(actions.saveSource)}
+        onPress={() => form.submitConfig(actions.saveSource)}
       />
     </BottomActionBar>
   );

@@ -27,7 +27,7 @@ export interface SourceForm {
   /** Moves a port and a protocol that were typed into the host field to their own fields. */
   readonly splitHostField: () => void;
   /** Calls `onValid` when every field is valid, and otherwise shows the errors. */
-  readonly submit: (onValid: (config: SourceConfig) => Promise<unknown>) => void;
+  readonly submitConfig: (onValid: (config: SourceConfig) => Promise<unknown>) => void;
 }
 
 function readConnectionString(text: string): Partial<SourceFormValues> {
@@ -95,7 +95,7 @@ export function useSourceForm(initialValues: SourceFormValues, onEdit: () => voi
     }
   }
 
-  function submit(onValid: (config: SourceConfig) => Promise<unknown>): void {
+  function submitConfig(onValid: (config: SourceConfig) => Promise<unknown>): void {
     splitHostField();
     void handleSubmit(values => {
       void onValid(toSourceConfig(values));
@@ -111,6 +111,6 @@ export function useSourceForm(initialValues: SourceFormValues, onEdit: () => voi
     updateText,
     applyConnectionString,
     splitHostField,
-    submit,
+    submitConfig,
   };
 }

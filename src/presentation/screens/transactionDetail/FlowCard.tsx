@@ -13,7 +13,8 @@ import { Icon } from '../../components/base/Icon';
 import { Text } from '../../components/base/Text';
 import { usePreferences } from '../../hooks/usePreferences';
 import { SIDE_NAMES, type TransactionSide } from '../../text/transactionTexts';
-import { EntryLine, EntryRow } from './EntryRow';
+import { EntryLine } from './EntryLine';
+import { EntryRow } from './EntryRow';
 import { FlowDrawing } from './FlowDrawing';
 
 /** The drawing, and one row for each of its bands. */

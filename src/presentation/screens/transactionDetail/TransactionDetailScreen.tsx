@@ -6,11 +6,12 @@ import { OfflineBanner } from '../../components/base/OfflineBanner';
 import { Screen } from '../../components/base/Screen';
 import { ConfirmationBadge } from '../../components/ConfirmationStatus';
 import { FindingBadges } from '../../components/FindingBadges';
+import { ImmatureNotice } from '../../components/ImmatureStatus';
 import { NoteCard } from '../../components/NoteCard';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useWallet } from '../../hooks/useWallet';
 import type { ScreenProps } from '../../navigation/routes';
-import { describeCategory, describeImmaturity } from '../../text/transactionTexts';
+import { describeCategory } from '../../text/transactionTexts';
 import { FlowCard } from './FlowCard';
 import { MissingTransactionScreen } from './MissingTransactionScreen';
 import { TransactionFacts } from './TransactionFacts';
@@ -47,13 +48,7 @@ function TransactionContent({
       >
         <ConfirmationBadge confirmationCount={confirmationCount} />
       </AmountHeadline>
-      {transaction.isImmature && (
-        <Notice
-          icon="timer-sand"
-          title="Not spendable yet"
-          message={describeImmaturity(confirmationCount)}
-        />
-      )}
+      {transaction.isImmature && <ImmatureNotice confirmationCount={confirmationCount} />}
       {category.kind === 'collaborative' && (
         <Notice
           icon="account-multiple-outline"

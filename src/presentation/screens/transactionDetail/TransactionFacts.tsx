@@ -7,7 +7,7 @@ import { formatInteger } from '../../../shared/format/number';
 import { DetailRow } from '../../components/base/DetailRow';
 import { ListCard } from '../../components/base/ListCard';
 import { useAmountFormatter } from '../../hooks/useAmountFormatter';
-import { FEE_NAMES } from '../../text/transactionTexts';
+import { describeBlockHeight, FEE_NAMES } from '../../text/transactionTexts';
 
 interface TransactionFactsProps {
   readonly transaction: TransactionDetail;
@@ -32,10 +32,7 @@ export function TransactionFacts({
       {feeSats !== null && (
         <DetailRow label="Fee rate" value={formatFeeRate(computeFeeRate(feeSats, vsize))} />
       )}
-      <DetailRow
-        label="Block"
-        value={blockHeight === null ? 'Not in a block yet' : formatInteger(blockHeight)}
-      />
+      <DetailRow label="Block" value={describeBlockHeight(blockHeight)} />
       <DetailRow
         label={blockHeight === null ? 'First seen' : 'Date'}
         value={formatDateTime(transaction.time)}

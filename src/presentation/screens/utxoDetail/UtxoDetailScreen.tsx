@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import type { UtxoDetail } from '../../../core/application/ports/utxoQueries';
 import { formatOutpoint } from '../../../core/domain/transaction/outpoint';
 import { elideAddress, elideOutpoint, elideTxid } from '../../../shared/format/identifier';
-import { formatInteger } from '../../../shared/format/number';
 import { AmountHeadline } from '../../components/AmountHeadline';
 import { BottomActionBar } from '../../components/base/BottomActionBar';
 import { Button } from '../../components/base/Button';
@@ -19,6 +18,7 @@ import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useServices } from '../../hooks/useServices';
 import { useWallet } from '../../hooks/useWallet';
 import type { ScreenProps } from '../../navigation/routes';
+import { describeBlockHeight } from '../../text/transactionTexts';
 import { UtxoNotices } from './UtxoNotices';
 
 export function UtxoDetailScreen({ route }: ScreenProps<'UtxoDetail'>): ReactElement {
@@ -85,10 +85,7 @@ function UtxoContent({ utxo }: { readonly utxo: UtxoDetail }): ReactElement {
           onPress={() => navigation.navigate('TransactionDetail', { walletId, txid })}
         />
         <DetailRow label="Outpoint" value={elideOutpoint(txid, vout)} isMono copyText={outpoint} />
-        <DetailRow
-          label="Block"
-          value={blockHeight === null ? 'Not in a block yet' : formatInteger(blockHeight)}
-        />
+        <DetailRow label="Block" value={describeBlockHeight(blockHeight)} />
         <DetailRow label="Wallet" value={utxo.walletLabel} />
       </ListCard>
       <NoteCard target={{ walletId, refType: 'utxo', refId: outpoint }} />

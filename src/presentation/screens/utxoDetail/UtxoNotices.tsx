@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { UtxoDetail } from '../../../core/application/ports/utxoQueries';
 import { Notice } from '../../components/base/Notice';
+import { ImmatureNotice } from '../../components/ImmatureStatus';
 import { FINDING_KIND_TEXTS } from '../../text/findingTexts';
-import { describeImmaturity } from '../../text/transactionTexts';
 
 export function UtxoNotices({ utxo }: { readonly utxo: UtxoDetail }): ReactElement {
   const navigation = useNavigation();
@@ -24,13 +24,7 @@ export function UtxoNotices({ utxo }: { readonly utxo: UtxoDetail }): ReactEleme
   }
   return (
     <>
-      {utxo.isImmature && (
-        <Notice
-          icon="timer-sand"
-          title="Not spendable yet"
-          message={describeImmaturity(utxo.confirmationCount)}
-        />
-      )}
+      {utxo.isImmature && <ImmatureNotice confirmationCount={utxo.confirmationCount} />}
       {utxo.isReused && (
         <Notice
           tone="warn"

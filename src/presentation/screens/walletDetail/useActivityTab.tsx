@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import dayjs from 'dayjs';
 import { useMemo, useState } from 'react';
 import type {
   ActivityFilter,
   TransactionListItem,
 } from '../../../core/application/ports/activityQueries';
 import type { Wallet } from '../../../core/domain/wallet/types';
-import { formatMonth } from '../../../shared/format/date';
+import { formatDayAndMonth, formatMonth } from '../../../shared/format/date';
 import { BalanceChart } from '../../components/balanceChart/BalanceChart';
 import { Button } from '../../components/base/Button';
 import { EmptyState } from '../../components/base/EmptyState';
@@ -36,7 +35,7 @@ export function useActivityTab(wallet: Wallet, isActive: boolean): WalletTab {
     page => activity.listTransactions(wallet.id, filter, page),
     { isEnabled: isActive, keepsPreviousData: true },
   );
-  const rows = useMemo(() => query.items.map(toRow), [query.items]);
+  const rows = useMemo(() => query.items.map(createActivityRow), [query.items]);
 
   if (wallet.transactionCount === 0) {
     return { query, rows, controls: null, emptyState: <EmptyHistoryHelp wallet={wallet} /> };
@@ -69,10 +68,10 @@ export function useActivityTab(wallet: Wallet, isActive: boolean): WalletTab {
   };
 }
 
-function toRow(item: TransactionListItem): CardRow {
+function createActivityRow(item: TransactionListItem): CardRow {
   const isPending = item.blockHeight === null;
   // The month's heading states the year.
-  const dateText = isPending ? undefined : dayjs(item.time).format('D MMM');
+  const dateText = isPending ? undefined : formatDayAndMonth(item.time);
   return {
     key: item.txid,
     sectionTitle: isPending ? 'Not in a block yet' : formatMonth(item.time),
