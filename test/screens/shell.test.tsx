@@ -216,7 +216,7 @@ describe('lock', () => {
     app.device.biometrics.result = 'success';
     await pressControls('Unlock');
 
-    expect(await screen.findByText('Savings')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Savings/ })).toBeOnTheScreen();
   });
 
   it('explains a lockout', async () => {
@@ -279,7 +279,7 @@ describe('start-up failure', () => {
     app.device.keyStore.failsToRead = false;
     await pressControls('Try again');
 
-    expect(await screen.findByText('Savings')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Savings/ })).toBeOnTheScreen();
   });
 
   it('offers the wipe for a key store failure only after a failed retry', async () => {
