@@ -50,11 +50,13 @@ export const INITIAL_SCHEMA: readonly string[] = [
   `CREATE INDEX reused_addresses_by_address
     ON addresses (wallet_id, address, receive_count) WHERE receive_count > 1`,
 
+  // net_sats is the sum over the wallet's transactions in the block.
   `CREATE TABLE blocks (
     wallet_id TEXT NOT NULL REFERENCES wallets ON DELETE CASCADE,
     height INTEGER NOT NULL,
     hash TEXT NOT NULL,
     time INTEGER NOT NULL,
+    net_sats INTEGER NOT NULL DEFAULT 0,
     PRIMARY KEY (wallet_id, height)
   ) WITHOUT ROWID`,
 

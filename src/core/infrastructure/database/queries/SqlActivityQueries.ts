@@ -69,13 +69,9 @@ export class SqlActivityQueries implements ActivityQueries {
   async getBalanceHistory(walletId: string): Promise<BalanceHistoryEntry[]> {
     // One JSON value leaves the driver about twice as fast as a row per block.
     const [row] = await this.database.query<{ blocksJson: string }>(
-      `SELECT json_group_array(json_array(b.height, b.time, t.net_sats) ORDER BY b.height)
-        AS blocksJson
-      FROM (
-        SELECT sort_height, SUM(net_sats) AS net_sats FROM transactions
-        WHERE wallet_id = ? GROUP BY sort_height) t
-      CROSS JOIN blocks b ON b.wallet_id = ? AND b.height = t.sort_height`,
-      [walletId, walletId],
+      `SELECT json_group_array(json_array(height, time, net_sats) ORDER BY height) AS blocksJson
+      FROM blocks WHERE wallet_id = ?`,
+      [walletId],
     );
     const blocks = JSON.parse(row?.blocksJson ?? '[]') as [number, number, number][];
     return computeBalanceHistory(

@@ -13,6 +13,8 @@ export async function writeWalletUpdate(
   update: WalletUpdate,
 ): Promise<void> {
   const { syncedAt } = update;
+  // First, so that the new rows reuse the freed pages and the file does not keep them.
+  await deleteCheckpointTransactions(executor, walletId);
   await upsertAddresses(executor, walletId, update.derivedAddresses);
   for (const txids of splitIntoChunks(update.removedTxids)) {
     await executor.execute(`DELETE FROM transactions WHERE wallet_id = ? AND txid IN ${IN_LIST}`, [
@@ -38,11 +40,11 @@ export async function writeWalletUpdate(
   }
   if (update.addresses.length > 0) {
     await deleteUnreferencedBlocks(executor, walletId);
+    await updateBlockNets(executor, walletId);
     await rebuildDustFindings(executor, syncedAt);
     await lowerReuseReviews(executor, walletId);
     await updateTotals(executor, walletId);
   }
-  await deleteCheckpointTransactions(executor, walletId);
   await markSynced(executor, walletId, update);
 }
 
@@ -50,6 +52,18 @@ function deleteUnreferencedBlocks(executor: SqlExecutor, walletId: string): Prom
   return executor.execute(
     `DELETE FROM blocks
      WHERE wallet_id = ? AND height NOT IN (SELECT sort_height FROM transactions WHERE wallet_id = ?)`,
+    [walletId, walletId],
+  );
+}
+
+/** The nets are stored so that the balance chart reads no transaction. */
+function updateBlockNets(executor: SqlExecutor, walletId: string): Promise<void> {
+  return executor.execute(
+    `UPDATE blocks SET net_sats = totals.net_sats
+     FROM (
+       SELECT sort_height, SUM(net_sats) AS net_sats FROM transactions
+       WHERE wallet_id = ? GROUP BY sort_height) AS totals
+     WHERE wallet_id = ? AND height = totals.sort_height AND blocks.net_sats <> totals.net_sats`,
     [walletId, walletId],
   );
 }
