@@ -3,9 +3,13 @@ import type { DisplayUnit } from '../../core/domain/preferences';
 const SATS_PER_BTC = 100_000_000;
 const SUFFIXES = ['', 'k', 'M', 'B', 'T'];
 
-/** Rounds to three significant digits, without a unit: "0.0327" in BTC or "3.27M" in sats. */
-export function formatCompactAmount(sats: number, unit: DisplayUnit): string {
-  const roundedSats = Number(sats.toPrecision(3));
+/** Rounds to `digitCount` significant digits, without a unit: "0.0327" in BTC or "3.27M" in sats. */
+export function formatCompactAmount(
+  sats: number,
+  unit: DisplayUnit,
+  digitCount: number = 3,
+): string {
+  const roundedSats = Number(sats.toPrecision(digitCount));
   if (unit === 'btc') {
     return (roundedSats / SATS_PER_BTC).toFixed(8).replace(/\.?0+$/, '');
   }

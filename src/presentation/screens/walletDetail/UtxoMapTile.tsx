@@ -44,6 +44,7 @@ export function UtxoMapTile({ tile, totalSats, network, onPress }: UtxoMapTilePr
   const amounts = [
     formatAmount(valueSats, network, { showsUnit: false }),
     formatCompactAmount(valueSats, unit),
+    formatCompactAmount(valueSats, unit, 2),
   ];
   const share = formatShare(valueSats, totalSats);
   const shares = width >= MINIMUM_SHARE_WIDTH ? [share] : [];
