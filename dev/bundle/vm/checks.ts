@@ -3,7 +3,10 @@ import '../../../src/polyfills';
 import { deriveAddressAtIndex } from '../../../src/core/domain/descriptor/deriveAddress';
 import { detectSecret } from '../../../src/core/domain/import/detectSecret';
 import { parseWalletExport } from '../../../src/core/domain/import/parseWalletExport';
-import { decodeVerifiedTransaction } from '../../../src/core/domain/transaction/decodeTransaction';
+import {
+  decodeTransaction,
+  verifyTransaction,
+} from '../../../src/core/domain/transaction/decodeTransaction';
 import { assembleFrames } from '../../cli/assembleFrames';
 import * as samples from './samples';
 
@@ -48,7 +51,7 @@ assertEqual('detects an xprv', detectSecret(XPRV, 'free_text'), true);
 assertEqual('finds no secret in a label', detectSecret(samples.WALLET_NAME, 'free_text'), false);
 
 const { txid, rawHex, vsize, outputValuesSats } = samples.TRANSACTION;
-const transaction = decodeVerifiedTransaction(txid, rawHex);
+const transaction = verifyTransaction(txid, decodeTransaction(rawHex));
 assertEqual(
   'decodes a transaction',
   [transaction.vsize, transaction.outputs.map(output => output.valueSats)],

@@ -1,6 +1,5 @@
-import { decodeVerifiedTransaction } from '../../domain/transaction/decodeTransaction';
 import type { Transaction, WalletTransaction } from '../../domain/transaction/types';
-import { assertNotAborted } from '../abort';
+import { decodeVerifiedTransaction } from '../transaction/decodeVerifiedTransaction';
 import type { SyncContext } from './SyncContext';
 
 interface LocalIndex {
@@ -83,10 +82,7 @@ export class TransactionLoader {
     const { source, signal, scheduler, checkpoint, progress } = this.context;
     progress.increment('totalTransactionCount');
     const rawHex = checkpointHex ?? (await source.getTx(txid, signal));
-    const transaction = await scheduler.run(() => {
-      assertNotAborted(signal);
-      return decodeVerifiedTransaction(txid, rawHex);
-    });
+    const transaction = await decodeVerifiedTransaction(txid, rawHex, scheduler, signal);
     if (checkpointHex === undefined) {
       checkpoint.addRawTransaction({ txid, rawHex });
     }

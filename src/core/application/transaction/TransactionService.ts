@@ -1,6 +1,5 @@
 import { AppError } from '../../domain/errors/AppError';
 import { assertSameNetwork } from '../../domain/transaction/blockHeader';
-import { decodeVerifiedTransaction } from '../../domain/transaction/decodeTransaction';
 import { formatOutpoint } from '../../domain/transaction/outpoint';
 import type { Outpoint, Transaction, TransactionOutput } from '../../domain/transaction/types';
 import { computeFeeSats } from '../../domain/transaction/walletTransaction';
@@ -13,6 +12,7 @@ import type {
 import type { WalletRepository } from '../ports/walletRepository';
 import type { ConnectionPool } from '../sync/ConnectionPool';
 import type { TaskScheduler } from '../TaskScheduler';
+import { decodeVerifiedTransaction } from './decodeVerifiedTransaction';
 
 interface Dependencies {
   readonly transactionRepository: TransactionRepository;
@@ -67,12 +67,10 @@ export class TransactionService {
     const parentTxids = [...new Set(outpoints.map(outpoint => outpoint.txid))];
     const requests = parentTxids.map(async parentTxid => {
       const rawHex = await source.getTx(parentTxid, signal);
-      await scheduler.run(() => {
-        const parent = decodeVerifiedTransaction(parentTxid, rawHex);
-        for (const outpoint of outpoints.filter(({ txid }) => txid === parentTxid)) {
-          outputs.set(formatOutpoint(outpoint), getOutput(parent, outpoint.vout));
-        }
-      });
+      const parent = await decodeVerifiedTransaction(parentTxid, rawHex, scheduler, signal);
+      for (const outpoint of outpoints.filter(({ txid }) => txid === parentTxid)) {
+        outputs.set(formatOutpoint(outpoint), getOutput(parent, outpoint.vout));
+      }
     });
     await Promise.allSettled(requests);
     await Promise.all(requests);

@@ -1,6 +1,9 @@
 import { Transaction } from 'bitcoinjs-lib';
 import { encodeAddress } from '../../../../../src/core/domain/descriptor/addressEncoding';
-import { decodeVerifiedTransaction } from '../../../../../src/core/domain/transaction/decodeTransaction';
+import {
+  decodeTransaction,
+  verifyTransaction,
+} from '../../../../../src/core/domain/transaction/decodeTransaction';
 import { loadDecodedTransactions, loadSnapshot } from '../../../../fixtures/regtest';
 import { matchError } from '../../../../support/matchError';
 
@@ -20,7 +23,7 @@ it('decodes every regtest wallet transaction as Bitcoin Core does', () => {
   expect(walletTransactions.length).toBeGreaterThan(80);
 
   for (const { txid, rawHex } of walletTransactions) {
-    const { vsize, inputs, outputs } = decodeVerifiedTransaction(txid, rawHex);
+    const { vsize, inputs, outputs } = verifyTransaction(txid, decodeTransaction(rawHex));
 
     const core = coreTransactions[txid];
     expect({
@@ -44,15 +47,15 @@ it('decodes every regtest wallet transaction as Bitcoin Core does', () => {
 it('rejects a transaction that hashes to another txid', () => {
   const txid = buildTransactionPaying(1n).getId();
 
-  expect(() => decodeVerifiedTransaction(txid, buildTransactionPaying(2n).toHex())).toThrow(
-    matchError('transaction_invalid'),
-  );
+  expect(() =>
+    verifyTransaction(txid, decodeTransaction(buildTransactionPaying(2n).toHex())),
+  ).toThrow(matchError('transaction_invalid'));
 });
 
 it('rejects outputs above 21 million BTC', () => {
   const transaction = buildTransactionPaying(2_100_000_000_000_001n);
 
-  expect(() => decodeVerifiedTransaction(transaction.getId(), transaction.toHex())).toThrow(
-    matchError('transaction_invalid'),
-  );
+  expect(() =>
+    verifyTransaction(transaction.getId(), decodeTransaction(transaction.toHex())),
+  ).toThrow(matchError('transaction_invalid'));
 });
