@@ -46,7 +46,7 @@ interface FindingBadgeProps {
 
 function FindingBadge({ walletId, finding }: FindingBadgeProps): ReactElement {
   const setReviewed = useSetReviewed();
-  const [isExplained, setIsExplained] = useState(false);
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
   const { kind, refId, severity, isReviewed } = finding;
   const { badgeLabel, icon } = FINDING_KIND_TEXTS[kind];
   const { title, explanation } = describeFinding(finding, false);
@@ -57,22 +57,22 @@ function FindingBadge({ walletId, finding }: FindingBadgeProps): ReactElement {
       <Touchable
         accessibilityLabel={`${SEVERITY_NAMES[severity]}: ${label}`}
         accessibilityHint="Shows the explanation"
-        onPress={() => setIsExplained(true)}
+        onPress={() => setIsDialogVisible(true)}
         style={styles.badge}
       >
         <Badge label={label} icon={icon} tone={isReviewed ? 'secondary' : severity} />
       </Touchable>
       <ConfirmDialog
-        isVisible={isExplained}
+        isVisible={isDialogVisible}
         icon={icon}
         tone={severity}
         title={title}
         message={explanation}
         cancelLabel="Close"
         confirmLabel={isReviewed ? 'Reopen' : 'Mark reviewed'}
-        onClose={() => setIsExplained(false)}
+        onClose={() => setIsDialogVisible(false)}
         onConfirm={() => {
-          setIsExplained(false);
+          setIsDialogVisible(false);
           setReviewed({ walletId, kind, refId }, !isReviewed);
         }}
       />

@@ -13,6 +13,7 @@ import { parseWalletExport } from '../../domain/import/parseWalletExport';
 import type { CandidateChoice, WalletCandidate } from '../../domain/import/types';
 import { assertSameNetwork } from '../../domain/transaction/blockHeader';
 import { assertGapLimit } from '../../domain/wallet/walletRules';
+import { deriveAddressRange } from '../deriveAddressRange';
 import type { ChainSource } from '../ports/chainSource';
 import type { WalletRepository } from '../ports/walletRepository';
 import type { ConnectionPool } from '../sync/ConnectionPool';
@@ -97,14 +98,19 @@ export class ImportService {
     signal: AbortSignal,
   ): Promise<boolean> {
     assertGapLimit(gapLimit);
-    const { connectionPool } = this.dependencies;
+    const { connectionPool, scheduler } = this.dependencies;
     return connectionPool.withTemporaryConnection(signal, async source => {
       assertSameNetwork(source.genesisHash, descriptor.network);
       for (const chain of listChains(descriptor)) {
         const deriveAddress = createAddressDeriver(descriptor, chain);
         for (let startIndex = 0; startIndex < gapLimit; startIndex += HISTORY_BATCH_SIZE) {
           const endIndex = Math.min(startIndex + HISTORY_BATCH_SIZE, gapLimit);
-          const addresses = await this.deriveRange(deriveAddress, startIndex, endIndex);
+          const addresses = await deriveAddressRange(
+            scheduler,
+            deriveAddress,
+            startIndex,
+            endIndex,
+          );
           const requests = addresses.map(address => checkAddressHistory(source, address, signal));
           const results = await Promise.all(requests);
           if (results.includes(true)) {
@@ -121,18 +127,6 @@ export class ImportService {
       const deriveAddress = createAddressDeriver(descriptor, 'receive');
       return [deriveAddress(0), deriveAddress(1), deriveAddress(2)];
     });
-  }
-
-  private deriveRange(
-    deriveAddress: (index: number) => DerivedAddress,
-    startIndex: number,
-    endIndex: number,
-  ): Promise<DerivedAddress[]> {
-    return Promise.all(
-      Array.from({ length: endIndex - startIndex }, (_, offset) =>
-        this.dependencies.scheduler.run(() => deriveAddress(startIndex + offset)),
-      ),
-    );
   }
 }
 

@@ -5,6 +5,7 @@ import type { AddressChain, DerivedAddress, Network } from '../../domain/descrip
 import { assertNoSecret } from '../../domain/import/detectSecret';
 import type { Wallet } from '../../domain/wallet/types';
 import { MAX_ADDRESSES_PER_CHAIN } from '../../domain/wallet/walletRules';
+import { deriveAddressRange } from '../deriveAddressRange';
 import type { StoredAddress, SyncRepository } from '../ports/syncRepository';
 import type { WalletRepository } from '../ports/walletRepository';
 import type { TaskScheduler } from '../TaskScheduler';
@@ -113,6 +114,7 @@ export class AddressLookupService {
     script: string,
     { signal, onProgress }: LookupOptions,
   ): Promise<AddressLookupResult | null> {
+    const { scheduler, syncRepository } = this.dependencies;
     const totalCount = chains.reduce(
       (count, state) => count + state.endIndex - state.storedAddresses.length,
       0,
@@ -126,10 +128,14 @@ export class AddressLookupService {
           return { status: 'cancelled' };
         }
         onProgress?.({ derivedCount, totalCount });
-        const length = Math.min(BATCH_SIZE, endIndex - start);
-        const indexes = Array.from({ length }, (_, offset) => start + offset);
-        const batch = await this.deriveAndStoreAddresses(wallet.id, indexes, deriveAddress);
-        derivedCount += length;
+        const end = Math.min(start + BATCH_SIZE, endIndex);
+        const batch = await deriveAddressRange(scheduler, deriveAddress, start, end);
+        await syncRepository.saveCheckpoint(wallet.id, {
+          derivedAddresses: batch,
+          usedAddresses: [],
+          rawTransactions: [],
+        });
+        derivedCount += batch.length;
         const derived = batch.find(candidate => candidate.script === script);
         if (derived) {
           return createMatch(state, derived, false);
@@ -137,22 +143,6 @@ export class AddressLookupService {
       }
     }
     return null;
-  }
-
-  private async deriveAndStoreAddresses(
-    walletId: string,
-    indexes: readonly number[],
-    deriveAddress: (index: number) => DerivedAddress,
-  ): Promise<DerivedAddress[]> {
-    const { scheduler, syncRepository } = this.dependencies;
-    const derivedAddresses: DerivedAddress[] = [];
-    await scheduler.forEach(indexes, index => derivedAddresses.push(deriveAddress(index)));
-    await syncRepository.saveCheckpoint(walletId, {
-      derivedAddresses,
-      usedAddresses: [],
-      rawTransactions: [],
-    });
-    return derivedAddresses;
   }
 }
 

@@ -97,7 +97,7 @@ export class AddressChecker {
     return {
       address,
       // The history can be newer than the announced status, and the stored status must describe it.
-      status: await this.computeStatus(history),
+      status: knownHistory === undefined ? await this.computeStatus(history) : status,
       items,
       receiveCount: ledger.receiveCount,
       utxos: ledger.listUtxos(),

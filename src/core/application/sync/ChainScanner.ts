@@ -10,7 +10,7 @@ import { TaskGroup } from './TaskGroup';
 
 /**
  * The scan pauses at this many gap limits of addresses whose history is claimed but not verified.
- * An honest server needs three (history, transaction, slack), and a lying one gets no further.
+ * Verification takes two round trips, so this delays only a server that withholds histories.
  */
 const MAX_UNVERIFIED_WINDOW_COUNT = 4;
 

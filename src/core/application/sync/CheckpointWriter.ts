@@ -50,7 +50,7 @@ export class CheckpointWriter {
     this.derivedAddresses = [];
     this.usedAddresses = [];
     this.rawTransactions = [];
-    // No save follows a failed one, which would leave a hole in the stored address indexes.
+    // No save follows a failed one, which would make the stored address indexes non-contiguous.
     this.lastSave = this.lastSave.then(() =>
       this.repository.saveCheckpoint(this.walletId, {
         derivedAddresses,

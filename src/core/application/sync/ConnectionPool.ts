@@ -96,7 +96,7 @@ export class ConnectionPool {
   private openConnection(key: ConnectionKey, config: SourceConfig): Connection {
     const abortController = new AbortController();
     const walletIds = new Set<string>();
-    const forgetConnection = (): void => {
+    const removeConnection = (): void => {
       if (this.connections.get(key)?.abortController === abortController) {
         this.connections.delete(key);
       }
@@ -106,13 +106,13 @@ export class ConnectionPool {
       {
         onTipChange: () => walletIds.forEach(id => this.events.emit('tipChanged', id)),
         onDisconnect: () => {
-          forgetConnection();
+          removeConnection();
           walletIds.forEach(id => this.events.emit('disconnected', id));
         },
       },
       abortController.signal,
     );
-    source.catch(forgetConnection);
+    source.catch(removeConnection);
     const connection = { source, abortController, walletIds };
     this.connections.set(key, connection);
     return connection;

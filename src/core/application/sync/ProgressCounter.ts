@@ -2,7 +2,7 @@ import type { SyncProgress } from '../events';
 
 type CountName = Exclude<keyof SyncProgress, 'phase'>;
 
-const INITIAL_PROGRESS: SyncProgress = {
+export const INITIAL_PROGRESS: SyncProgress = {
   phase: 'connecting',
   checkedAddressCount: 0,
   totalAddressCount: 0,

@@ -7,7 +7,7 @@ interface Dependencies extends SyncDependencies {
   readonly events: AppEvents;
 }
 
-/** Failures that time can cure. Any other waits for the user or for the server's next notification. */
+/** Retried with backoff. After any other error, only the user or a notification starts a sync. */
 const TRANSIENT_ERROR_CODES: readonly ErrorCode[] = [
   'proxy_unreachable',
   'tunnel_failed',

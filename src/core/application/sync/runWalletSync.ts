@@ -12,7 +12,7 @@ import type { TaskScheduler } from '../TaskScheduler';
 import { CheckpointWriter } from './CheckpointWriter';
 import type { ConnectionPool } from './ConnectionPool';
 import { fetchWalletUpdate } from './fetchWalletUpdate';
-import { ProgressCounter } from './ProgressCounter';
+import { INITIAL_PROGRESS, ProgressCounter } from './ProgressCounter';
 
 export interface SyncDependencies {
   readonly connectionPool: ConnectionPool;
@@ -43,7 +43,7 @@ export async function runWalletSync(
   request: SyncRequest,
 ): Promise<void> {
   const { walletId, signal } = request;
-  new ProgressCounter(request.onProgress, signal).setPhase('connecting');
+  request.onProgress(INITIAL_PROGRESS);
   const wallet = await dependencies.walletRepository.getWallet(walletId);
   const source = await rejectOnAbort(dependencies.connectionPool.getConnection(walletId), signal);
   assertSameNetwork(source.genesisHash, wallet.network);
@@ -55,7 +55,7 @@ export async function runWalletSync(
   try {
     await attemptSync(dependencies, session);
   } catch (error) {
-    // An honest server gives these when a block or a replacement arrives between two requests.
+    // A correct server causes these errors when a block or a replacement arrives between two requests.
     if (
       !hasErrorCode(error, 'history_inconsistent', 'history_incomplete', 'transaction_not_found')
     ) {

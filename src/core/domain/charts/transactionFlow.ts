@@ -1,3 +1,5 @@
+import { isOwn } from '../transaction/walletTransaction';
+
 /** A side with more entries than this is folded. */
 const MAXIMUM_BAND_COUNT = 5;
 const SEPARATE_ENTRY_COUNT = 3;
@@ -51,7 +53,7 @@ export function foldFlowEntries<Entry extends FlowEntry>(
   );
   const separate = ranked.slice(0, SEPARATE_ENTRY_COUNT).sort((a, b) => a.index - b.index);
   const folded = ranked.slice(SEPARATE_ENTRY_COUNT);
-  return [...separate.map(entry => [entry]), folded.filter(isMine), folded.filter(isForeign)]
+  return [...separate.map(entry => [entry]), folded.filter(isOwn), folded.filter(isForeign)]
     .filter(group => group.length > 0)
     .map(toFlowGroup);
 }
@@ -82,12 +84,8 @@ interface WeightedBand {
   readonly weight: number;
 }
 
-export function isMine(entry: FlowEntry): boolean {
-  return entry.ownAddress !== null;
-}
-
 function rankOwner(entry: FlowEntry): number {
-  return isMine(entry) ? 2 : Number(entry.peerLabel !== null);
+  return isOwn(entry) ? 2 : Number(entry.peerLabel !== null);
 }
 
 function getOwnerKind(group: FlowGroup<FlowEntry>): FlowBand['kind'] {
@@ -98,14 +96,14 @@ function getOwnerKind(group: FlowGroup<FlowEntry>): FlowBand['kind'] {
 }
 
 function isForeign(entry: FlowEntry): boolean {
-  return !isMine(entry);
+  return !isOwn(entry);
 }
 
 function toFlowGroup<Entry extends FlowEntry>(entries: readonly Entry[]): FlowGroup<Entry> {
   return {
     entry: entries.length === 1 ? (entries[0] ?? null) : null,
     entryCount: entries.length,
-    isMine: entries.every(isMine),
+    isMine: entries.every(isOwn),
     valueSats: entries.some(entry => entry.valueSats === null)
       ? null
       : entries.reduce((total, entry) => total + (entry.valueSats ?? 0), 0),

@@ -28,7 +28,7 @@ function formatKey({ origin, extendedPublicKey, receivePath, changePath }: Descr
   return originText + [extendedPublicKey, ...steps, '*'].join('/');
 }
 
-function wrapInFunctions(names: readonly string[], operands: string): string {
+export function wrapInFunctions(names: readonly string[], operands: string): string {
   return names.reduceRight((inner, name) => `${name}(${inner})`, operands);
 }
 

@@ -1,5 +1,6 @@
 import { AppError } from '../errors/AppError';
 import type { Expression } from './expression';
+import { wrapInFunctions } from './formatDescriptor';
 
 /** A BIP-379 fragment with its optional wrapper letters, as in `v:pk_k`. */
 const MINISCRIPT_FRAGMENT =
@@ -36,7 +37,7 @@ export function createScriptError(wrappers: readonly string[], script: Expressio
     return new AppError('address_unsupported', 'addr() describes one address');
   }
   if (unsupportedFunctions?.includes(name) && hasOnlyLeaves) {
-    const outline = wrappers.reduceRight((inner, wrapper) => `${wrapper}(${inner})`, `${name}()`);
+    const outline = wrapInFunctions(wrappers, `${name}()`);
     return new AppError('script_unsupported', `${outline} is not supported`, { script: outline });
   }
   if (unsupportedFunctions && operands && MINISCRIPT_FRAGMENT.test(name)) {

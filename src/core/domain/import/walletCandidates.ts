@@ -1,7 +1,12 @@
 import { decodeExtendedPublicKey } from '../descriptor/extendedKey';
 import { formatDescriptor } from '../descriptor/formatDescriptor';
 import { SINGLE_KEY_SCRIPT_TYPES, type Descriptor } from '../descriptor/types';
-import { DEFAULT_GAP_LIMIT, MAX_GAP_LIMIT, MAX_LABEL_LENGTH } from '../wallet/walletRules';
+import {
+  DEFAULT_GAP_LIMIT,
+  MAX_GAP_LIMIT,
+  MAX_LABEL_LENGTH,
+  normalizeLabel,
+} from '../wallet/walletRules';
 import { identifyKeySet } from './chainPaths';
 import type { ExportedWallet } from './exportedWallet';
 import type { CandidateChoice, ImportWarning, WalletCandidate } from './types';
@@ -46,7 +51,7 @@ function listWarnings(
 }
 
 function shortenName(name: string): string | null {
-  const characters = Array.from(name.replace(/\s+/g, ' ').trim());
+  const characters = Array.from(normalizeLabel(name));
   return characters.slice(0, MAX_LABEL_LENGTH).join('').trim() || null;
 }
 

@@ -35,6 +35,7 @@ export interface ParsedLabels {
   readonly malformedLineNumbers: readonly number[];
 }
 
+const LABEL_TYPE_SCHEMA = v.picklist(LABEL_TYPES);
 const RECORD_SCHEMA = v.pipe(
   v.string(),
   v.parseJson(),
@@ -72,13 +73,14 @@ export function parseLabelLine(line: SourceLine): ParsedLine {
   }
   const { type, ref, label } = result.output;
   assertNoSecret(type === 'xpub' ? `${ref} ${label}` : label, 'free_text');
-  if (!v.is(v.picklist(LABEL_TYPES), type) || normalizeNote(label) === '') {
+  const normalizedLabel = normalizeNote(label);
+  if (!v.is(LABEL_TYPE_SCHEMA, type) || normalizedLabel === '') {
     return { status: 'skipped' };
   }
   const canonicalRef = parseRef(type, ref.trim());
   return canonicalRef === null
     ? { status: 'malformed', ...line }
-    : { status: 'label', record: { type, ref: canonicalRef, label: normalizeNote(label) } };
+    : { status: 'label', record: { type, ref: canonicalRef, label: normalizedLabel } };
 }
 
 /** Throws unless at least one line is a record and the malformed lines hold no secret. */

@@ -1,5 +1,6 @@
 import { decodeAddress } from '../descriptor/addressEncoding';
 import { assertNoSecret } from '../import/detectSecret';
+import { removeAccents } from '../removeAccents';
 import { parseOutpoint } from '../transaction/outpoint';
 import type { Outpoint } from '../transaction/types';
 import { parseAmountQuery } from './parseAmountQuery';
@@ -51,11 +52,5 @@ export function matchesNoteText(query: SearchQuery, noteText: string): boolean {
  * case depends on the position in a word (Greek sigma).
  */
 function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .normalize('NFC')
-    .toUpperCase()
-    .replace(/\s+/g, ' ')
-    .trim();
+  return removeAccents(text).toUpperCase().replace(/\s+/g, ' ').trim();
 }

@@ -4,6 +4,7 @@ import { RawTx, RawWitness } from '@scure/btc-signer/script.js';
 import { AppError } from '../errors/AppError';
 import { computeDoubleSha256Hex } from './hashes';
 import type { Transaction, TransactionInput } from './types';
+import { sumValues } from './walletTransaction';
 
 const COINBASE_PREVIOUS_TXID = '0'.repeat(64);
 const MAX_SUPPLY_SATS = 2_100_000_000_000_000;
@@ -76,5 +77,5 @@ function stripWitnesses(bytes: Uint8Array, witnesses: readonly Uint8Array[][]): 
 
 /** The consensus limit also keeps every amount an exact JavaScript integer. */
 function hasValidTotal({ outputs }: Transaction): boolean {
-  return outputs.reduce((total, output) => total + output.valueSats, 0) <= MAX_SUPPLY_SATS;
+  return sumValues(outputs) <= MAX_SUPPLY_SATS;
 }

@@ -60,7 +60,7 @@ export function collectOwnAddresses(entries: readonly (WalletInput | WalletOutpu
   return new Set(entries.flatMap(entry => entry.ownAddress ?? []));
 }
 
-export function isOwn(entry: WalletInput | WalletOutput): boolean {
+export function isOwn(entry: { readonly ownAddress: string | null }): boolean {
   return entry.ownAddress !== null;
 }
 

@@ -7,10 +7,14 @@ export const MIN_GAP_LIMIT = 20;
 export const MAX_GAP_LIMIT = 200;
 export const MAX_ADDRESSES_PER_CHAIN = 100_000;
 
+export function normalizeLabel(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
 /** Returns the label as it is stored: on one line, trimmed, 1 to 40 code points. */
 export function parseLabel(text: string): string {
   assertNoSecret(text, 'free_text');
-  const label = text.replace(/\s+/g, ' ').trim();
+  const label = normalizeLabel(text);
   const length = Array.from(label).length;
   if (length < 1 || length > MAX_LABEL_LENGTH) {
     throw new AppError(

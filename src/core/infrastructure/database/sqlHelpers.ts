@@ -38,7 +38,8 @@ export function insertRows(
 
 /**
  * Inserts `rows`, and updates an existing row only when one of its values differs.
- * `insertOnlyColumns` keep the value that they were inserted with.
+ * `insertOnlyColumns` keep the value that they were inserted with. At least one column must be
+ * neither a key nor insert-only.
  */
 export function upsertRows(
   executor: SqlExecutor,
@@ -51,9 +52,6 @@ export function upsertRows(
     const updatedColumns = columns.filter(
       column => !keyColumns.includes(column) && !insertOnlyColumns.includes(column),
     );
-    if (updatedColumns.length === 0) {
-      return `ON CONFLICT (${keyColumns.join()}) DO NOTHING`;
-    }
     const oldValues = `(${updatedColumns.join()})`;
     const newValues = `(${updatedColumns.map(column => `excluded.${column}`).join()})`;
     return `ON CONFLICT (${keyColumns.join()})

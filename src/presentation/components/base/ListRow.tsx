@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Tone } from '../../../shared/theme/colors';
-import { SPACING } from '../../../shared/theme/layout';
+import { LIST_ROW_STYLE, SPACING } from '../../../shared/theme/layout';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -93,14 +93,7 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
+  row: LIST_ROW_STYLE,
   body: { flex: 1, gap: SPACING.xs },
   columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   texts: { flexGrow: 1, flexShrink: 1, gap: 1 },

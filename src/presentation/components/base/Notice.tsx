@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../../shared/theme/colors';
-import { RADIUS, SPACING } from '../../../shared/theme/layout';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../shared/theme/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
@@ -83,6 +83,11 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.screen, marginBottom: -10 },
-  action: { minHeight: 44, minWidth: 44, maxWidth: '100%', justifyContent: 'center' },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING } from '../../../shared/theme/layout';
+import { LIST_ROW_STYLE, RADIUS, SPACING } from '../../../shared/theme/layout';
 import { useTheme } from '../../hooks/useTheme';
 import { ListCard } from './ListCard';
 
@@ -24,13 +24,7 @@ export function SkeletonRows({ rowCount = 3 }: { readonly rowCount?: number }): 
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
+  row: LIST_ROW_STYLE,
   tile: { width: 40, height: 40, borderRadius: RADIUS.input },
   lines: { flex: 1, gap: SPACING.sm },
   title: { width: '70%', height: 12, borderRadius: RADIUS.pill },

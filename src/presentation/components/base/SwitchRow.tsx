@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import { DISABLED_OPACITY, RADIUS, SPACING } from '../../../shared/theme/layout';
+import { DISABLED_OPACITY, LIST_ROW_STYLE, RADIUS } from '../../../shared/theme/layout';
 import { useTheme } from '../../hooks/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -73,14 +73,7 @@ export function SwitchRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
+  row: LIST_ROW_STYLE,
   texts: { flex: 1, gap: 1 },
   track: { width: 46, padding: 3, borderRadius: RADIUS.pill },
   thumb: { width: 22, height: 22, borderRadius: RADIUS.pill },

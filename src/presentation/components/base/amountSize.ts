@@ -1,5 +1,5 @@
 import type { ScaledSize } from 'react-native';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../../shared/theme/layout';
+import { computeContentWidth } from '../../../shared/theme/layout';
 import {
   MAX_CONTROL_FONT_SCALE,
   MAX_FONT_SCALE,
@@ -24,7 +24,7 @@ function estimateWidthInEm(digits: string): number {
 
 /** Returns the largest font size, with the font scale applied, at which a balance fits one line. */
 export function computeBalanceFontSize(digits: string, { width, fontScale }: ScaledSize): number {
-  const availableWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SPACING.screen;
+  const availableWidth = computeContentWidth(width);
   const fittingSize = availableWidth / (estimateWidthInEm(digits) + BALANCE_UNIT_WIDTH);
   const preferredSize = TYPOGRAPHY.balance.fontSize * Math.min(fontScale, MAX_CONTROL_FONT_SCALE);
   return Math.floor(Math.min(preferredSize, fittingSize));

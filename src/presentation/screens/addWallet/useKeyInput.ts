@@ -19,7 +19,7 @@ export interface KeyInput {
   readonly clearError: () => void;
 }
 
-/** Every way in for key text. A secret or an oversized text never reaches the form's values. */
+/** Handles typed, pasted and scanned key text. Secret or oversized text never enters `form`. */
 export function useKeyInput(form: WalletForm): KeyInput {
   const { device, walletImport } = useServices();
   const { isSecretRejected, filterText, resetRejection } = useSecretGuard('key_text');

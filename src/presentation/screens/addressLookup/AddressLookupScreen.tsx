@@ -148,7 +148,7 @@ export function AddressLookupScreen({
     );
   }
 
-  // The scanner stands beside the steps, so that a fast result does not cut its exit animation.
+  // The scanner is a sibling of the step, so that a fast result does not unmount it mid-animation.
   return (
     <>
       {renderStep()}

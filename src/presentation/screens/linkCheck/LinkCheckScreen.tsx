@@ -105,12 +105,15 @@ function buildSections(
   initialOutpoint: string | undefined,
 ): CardSection<LinkUtxo>[] {
   const isInitial = (utxo: LinkUtxo): boolean => utxo.outpoint === initialOutpoint;
-  return moveToFront(clusters, cluster => cluster.utxos.some(isInitial)).map(
-    ({ clusterNumber, utxos }) => ({
-      title: `Group ${formatInteger(clusterNumber)}${utxos.length > 1 ? ` · ${formatInteger(utxos.length)} linked` : ''}`,
-      items: moveToFront(utxos, isInitial),
-    }),
-  );
+  return moveToFront(clusters, cluster => cluster.utxos.some(isInitial)).map(cluster => ({
+    title: formatClusterTitle(cluster),
+    items: moveToFront(cluster.utxos, isInitial),
+  }));
+}
+
+function formatClusterTitle({ clusterNumber, utxos }: UtxoCluster): string {
+  const name = `Group ${formatInteger(clusterNumber)}`;
+  return utxos.length > 1 ? `${name} · ${formatInteger(utxos.length)} linked` : name;
 }
 
 function moveToFront<Item>(

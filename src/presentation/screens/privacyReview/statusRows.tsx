@@ -6,7 +6,7 @@ import { formatCount } from '../../../shared/format/number';
 import { IconTile } from '../../components/base/IconTile';
 import { ListRow } from '../../components/base/ListRow';
 
-/** Stands in for the source's findings when there are none. */
+/** The empty state of the source's findings. */
 export function ConnectionStatusRow({
   source,
 }: {
@@ -45,7 +45,7 @@ interface WalletStatusRowProps {
   readonly hasReviews: boolean;
 }
 
-/** Stands in for a wallet's open findings when there are none. */
+/** The empty state of a wallet's open findings. */
 export function WalletStatusRow({ wallet, hasReviews }: WalletStatusRowProps): ReactElement {
   const navigation = useNavigation();
   if (wallet.lastSyncAt === null) {

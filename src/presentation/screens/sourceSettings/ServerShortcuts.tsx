@@ -41,11 +41,6 @@ export function ServerShortcuts({ form }: { readonly form: SourceForm }): ReactE
     clipboard.readText().then(form.applyConnectionString, showErrorToast);
   }
 
-  function applyScannedText(text: string): void {
-    closeModal();
-    form.applyConnectionString(text);
-  }
-
   return (
     <>
       <WrapRow style={styles.links}>
@@ -77,7 +72,7 @@ export function ServerShortcuts({ form }: { readonly form: SourceForm }): ReactE
         isVisible={openModal === 'scanner'}
         title="Scan server address"
         hint="Point the camera at the QR code on your node’s Electrum page."
-        onScanned={applyScannedText}
+        onScanned={form.applyConnectionString}
         onClose={closeModal}
       />
     </>

@@ -9,5 +9,6 @@ const WIPE_FAILURE_TEXT: ErrorText = {
 };
 
 export function WipeFailureScreen(): ReactElement {
-  return <FailureScreen icon="delete-alert-outline" text={WIPE_FAILURE_TEXT} onRetry={useWipe()} />;
+  const wipeData = useWipe();
+  return <FailureScreen icon="delete-alert-outline" text={WIPE_FAILURE_TEXT} onRetry={wipeData} />;
 }

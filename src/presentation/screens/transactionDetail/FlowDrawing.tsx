@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import type { TransactionDetail } from '../../../core/application/ports/transactionRepository';
 import {
-  isMine,
   layOutFlow,
   type FlowBand,
   type FlowEntry,
   type FlowGroup,
 } from '../../../core/domain/charts/transactionFlow';
+import { isOwn } from '../../../core/domain/transaction/walletTransaction';
 import { formatCount, formatInteger } from '../../../shared/format/number';
 import { BRAND_AMBER } from '../../../shared/theme/colors';
 import { SPACING } from '../../../shared/theme/layout';
@@ -138,7 +138,7 @@ function drawBand(
 }
 
 function describeSide(entries: readonly FlowEntry[], name: string): string {
-  const ownCount = formatInteger(entries.filter(isMine).length);
+  const ownCount = formatInteger(entries.filter(isOwn).length);
   return `${formatCount(entries.length, name)} (${ownCount} of this wallet)`;
 }
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { TransactionEntry } from '../../../core/application/ports/transactionRepository';
-import { isMine } from '../../../core/domain/charts/transactionFlow';
+import { isOwn } from '../../../core/domain/transaction/walletTransaction';
 import { formatCount, formatInteger } from '../../../shared/format/number';
 import { SPACING } from '../../../shared/theme/layout';
 import { ListCardItem } from '../../components/base/ListCardItem';
@@ -23,7 +23,7 @@ export function TransactionIoScreen({ route }: ScreenProps<'TransactionIo'>): Re
 
   const { inputs, outputs, network } = query.data;
   const allEntries: readonly TransactionEntry[] = side === 'in' ? inputs : outputs;
-  const ownEntries = allEntries.filter(isMine);
+  const ownEntries = allEntries.filter(isOwn);
   const entries = showsOnlyMine ? ownEntries : allEntries;
 
   return (

@@ -6,7 +6,7 @@ import { SkeletonRows } from '../../components/base/SkeletonRows';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
 
-/** Takes the place of every list until a sync has succeeded. */
+/** The empty state of every tab until a sync has succeeded. */
 export function FirstSyncState({ wallet }: { readonly wallet: Wallet }): ReactElement {
   const { sync } = useServices();
   const isOnline = useIsOnline();

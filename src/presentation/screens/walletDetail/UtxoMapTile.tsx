@@ -97,14 +97,14 @@ function formatShare(valueSats: number, totalSats: number): string {
   return percent < 1 ? '<1%' : `${Math.round(percent)}%`;
 }
 
-/** Takes for each line the first of its spellings that fits the tile, and omits it if none does. */
+/** Takes for each line the first of its variants that fits the tile, and omits it if none does. */
 function selectFittingLines(
-  spellingsByLine: readonly (readonly string[])[],
+  variantsByLine: readonly (readonly string[])[],
   { width, height }: Tile,
 ): string[] {
-  return spellingsByLine
+  return variantsByLine
     .flatMap(
-      spellings => spellings.find(text => text.length * CHARACTER_WIDTH <= width - PADDING) ?? [],
+      variants => variants.find(text => text.length * CHARACTER_WIDTH <= width - PADDING) ?? [],
     )
     .slice(0, Math.max(0, Math.floor((height - PADDING) / LINE_HEIGHT)));
 }

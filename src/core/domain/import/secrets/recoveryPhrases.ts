@@ -26,8 +26,8 @@ const SEED_LINE = /\b(?:seed|mnemonic)["']? ?[:=]([^\n]*)/g;
 function hasListedWordRun(words: readonly string[], { indexes }: WordIndex): boolean {
   const isListed = words.map(word => indexes.has(word));
   let listedCount = 0;
-  return isListed.some((isEntering, position) => {
-    const isLeaving = position >= MIN_PHRASE_LENGTH && isListed[position - MIN_PHRASE_LENGTH];
+  return isListed.some((isEntering, index) => {
+    const isLeaving = index >= MIN_PHRASE_LENGTH && isListed[index - MIN_PHRASE_LENGTH];
     listedCount += Number(isEntering) - Number(isLeaving);
     return listedCount >= MIN_LISTED_WORD_COUNT;
   });

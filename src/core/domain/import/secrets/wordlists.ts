@@ -8,6 +8,7 @@ import { wordlist as portuguese } from '@scure/bip39/wordlists/portuguese.js';
 import { wordlist as simplifiedChinese } from '@scure/bip39/wordlists/simplified-chinese.js';
 import { wordlist as spanish } from '@scure/bip39/wordlists/spanish.js';
 import { wordlist as traditionalChinese } from '@scure/bip39/wordlists/traditional-chinese.js';
+import { removeAccents } from '../../removeAccents';
 
 /** Metal backups keep only the first four letters, which identify a word in every list. */
 const ABBREVIATION_LENGTH = 4;
@@ -21,11 +22,7 @@ export interface WordIndex {
 
 /** Removes case, Latin accents and width variants. Kana and Hangul stay composed. */
 export function normalizeWords(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .normalize('NFC')
-    .toLowerCase();
+  return removeAccents(text).toLowerCase();
 }
 
 function buildWordIndex(wordlist: string[]): WordIndex {

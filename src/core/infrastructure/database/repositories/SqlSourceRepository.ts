@@ -2,6 +2,7 @@ import type { SourceRepository } from '../../../application/ports/sourceReposito
 import type { Finding } from '../../../domain/privacy/types';
 import type { SavedSource, SourceMode } from '../../../domain/source/types';
 import type { Database } from '../Database';
+import { replaceSourceFindings } from '../statements/findingWrites';
 
 interface SourceRow {
   readonly mode: SourceMode;
@@ -54,14 +55,7 @@ export class SqlSourceRepository implements SourceRepository {
           source.lastTestAt,
         ],
       );
-      await executor.execute('DELETE FROM findings WHERE wallet_id IS NULL');
-      for (const { kind, severity, refType, refId, occurrenceCount } of findings) {
-        await executor.execute(
-          `INSERT INTO findings (kind, severity, ref_type, ref_id, occurrence_count, created_at)
-            VALUES (?, ?, ?, ?, ?, ?)`,
-          [kind, severity, refType, refId, occurrenceCount, savedAt],
-        );
-      }
+      await replaceSourceFindings(executor, findings, savedAt);
     });
   }
 

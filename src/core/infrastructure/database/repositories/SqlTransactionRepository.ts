@@ -106,7 +106,6 @@ async function readTransactionDetail(
   ]);
   return {
     ...toTransactionListItem(row),
-    vsize: row.vsize,
     isCoinbase: row.isCoinbase === 1,
     inputs: inputRows.map(toInputEntry),
     outputs,

@@ -31,6 +31,16 @@ export async function replaceFindings(
   await upsertFindings(executor, walletId, findings, createdAt);
 }
 
+/** Findings about the source have a null `wallet_id`. */
+export async function replaceSourceFindings(
+  executor: SqlExecutor,
+  findings: readonly Finding[],
+  createdAt: number,
+): Promise<void> {
+  await executor.execute('DELETE FROM findings WHERE wallet_id IS NULL');
+  await upsertFindings(executor, null, findings, createdAt);
+}
+
 /** Covers every wallet, because an output is not dust when another watched wallet paid it. */
 export async function rebuildDustFindings(executor: SqlExecutor, createdAt: number): Promise<void> {
   for (const walletId of await listWalletIds(executor)) {
@@ -67,7 +77,7 @@ export function lowerReuseReviews(executor: SqlExecutor, walletId: string): Prom
 
 function upsertFindings(
   executor: SqlExecutor,
-  walletId: string,
+  walletId: string | null,
   findings: readonly Finding[],
   createdAt: number,
 ): Promise<void> {
