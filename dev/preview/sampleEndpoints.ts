@@ -1,4 +1,4 @@
-import type { SourceConfig } from '../../src/core/domain/source/types';
+import { createOwnSource } from '../fakes/createOwnSource';
 
 // The addresses that the app uses in the preview. The dev process maps them to its fakes, which
 // listen on free loopback ports, so several previews can run at once.
@@ -9,10 +9,4 @@ export const PLAIN_PORT = 50001;
 export const TLS_PORT = 50002;
 export const PROXY_ENDPOINT = { host: '127.0.0.1', port: 9050 };
 
-export const OWN_SOURCE: SourceConfig = {
-  mode: 'own',
-  host: OWN_SERVER_HOST,
-  port: PLAIN_PORT,
-  useTls: false,
-  proxy: null,
-};
+export const OWN_SOURCE = createOwnSource({ host: OWN_SERVER_HOST, port: PLAIN_PORT });

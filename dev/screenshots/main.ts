@@ -80,7 +80,7 @@ async function captureScreenshots(): Promise<void> {
   await Promise.all(Array.from({ length: CONCURRENT_PAGE_COUNT }, runWorker));
   await browser.close();
   await server.close();
-  console.log(`The pictures are in ${OUTPUT_DIRECTORY}`);
+  console.log(`The screenshots are in ${OUTPUT_DIRECTORY}`);
 }
 
 captureScreenshots().then(

@@ -5,14 +5,14 @@ import type { LoggedRequest } from './types';
 
 const MIN_PACKET_SIZE = 1024;
 const MAX_BUFFERING_MS = 1000;
-/** A prime, so that the cuts fall at varying offsets of the lines. */
+/** A prime, so that the chunk boundaries fall at varying offsets of the lines. */
 const SPLIT_WRITE_SIZE = 509;
 
 export interface TransportSettings {
   readonly profile: ServerProfile;
   /** Delays every write by this much. Delays overlap, as on a long link. */
   readonly roundTripMs: number;
-  /** Cuts the output into pieces that end in the middle of a line. */
+  /** Splits the output into chunks that end in the middle of a line. */
   readonly splitsWrites: boolean;
   /** ElectrumX's rule: less than 1,024 bytes of output waits until 1 s after the last write. */
   readonly buffersOutput: boolean;
@@ -106,14 +106,14 @@ export class ResponseWriter {
 
   private async writeText(text: string): Promise<void> {
     const bytes = Buffer.from(text);
-    const pieceSize = this.settings.splitsWrites
+    const chunkSize = this.settings.splitsWrites
       ? Math.min(SPLIT_WRITE_SIZE, Math.ceil(bytes.length / 2))
       : bytes.length;
-    for (let offset = 0; offset < bytes.length && this.socket.writable; offset += pieceSize) {
+    for (let offset = 0; offset < bytes.length && this.socket.writable; offset += chunkSize) {
       if (offset > 0) {
         await waitForNextTurn();
       }
-      this.socket.write(bytes.subarray(offset, offset + pieceSize));
+      this.socket.write(bytes.subarray(offset, offset + chunkSize));
     }
   }
 }

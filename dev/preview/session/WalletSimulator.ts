@@ -6,7 +6,7 @@ import type { SampleWallet } from '../../fakes/SampleWallet';
 
 const INPUT_VSIZES = { p2pkh: 148, 'p2sh-p2wpkh': 91, p2wpkh: 68, p2tr: 58, multi: 105 };
 const OVERHEAD_AND_OUTPUTS_VSIZE = 80;
-/** Smaller outputs are left unspent, as a careful holder leaves dust. */
+/** Coin selection skips smaller UTXOs, and change is never smaller. */
 const MIN_SPENDABLE_SATS = 1_000;
 
 /** Receives and spends as a signing wallet would: new addresses in order, oldest coins first. */

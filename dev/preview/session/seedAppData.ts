@@ -1,11 +1,10 @@
 import type { Services } from '../../../src/core/application/services';
 import { parseWalletExport } from '../../../src/core/domain/import/parseWalletExport';
 import type { Wallet } from '../../../src/core/domain/wallet/types';
+import { DEFAULT_GAP_LIMIT } from '../../../src/core/domain/wallet/walletRules';
 import type { SampleWallet } from '../../fakes/SampleWallet';
 import { OWN_SOURCE } from '../sampleEndpoints';
 import { SAMPLE_WALLETS, type SampleHistory } from './sampleHistory';
-
-const GAP_LIMIT = 20;
 
 export async function completeOnboarding(services: Services): Promise<void> {
   await services.source.saveSource(OWN_SOURCE);
@@ -19,7 +18,11 @@ export async function addWallet(services: Services, sampleWallet: SampleWallet):
   if (candidate === undefined) {
     throw new Error(`the descriptor of wallet ${label} has no candidate`);
   }
-  const wallet = await services.wallets.addWallet({ label, candidate, gapLimit: GAP_LIMIT });
+  const wallet = await services.wallets.addWallet({
+    label,
+    candidate,
+    gapLimit: DEFAULT_GAP_LIMIT,
+  });
   await services.sync.syncWallet(wallet.id);
   return wallet;
 }

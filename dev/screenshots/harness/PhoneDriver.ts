@@ -9,7 +9,7 @@ export class PhoneDriver {
   constructor(
     readonly page: Page,
     readonly session: PreviewSession,
-    private readonly formatPicturePath: (suffix: string, colorScheme: string) => string,
+    private readonly formatScreenshotPath: (suffix: string, colorScheme: string) => string,
   ) {}
 
   /**
@@ -67,12 +67,12 @@ export class PhoneDriver {
     return this.page.evaluate(() => window.phone.waitUntilIdle());
   }
 
-  /** Saves the screen in both themes. A scene calls it with a `suffix` for extra pictures. */
-  async capturePictures(suffix = ''): Promise<void> {
+  /** Saves the screen in both themes. A scene calls it with a `suffix` for extra screenshots. */
+  async saveScreenshots(suffix = ''): Promise<void> {
     await this.waitUntilIdle();
     for (const colorScheme of COLOR_SCHEMES) {
       await this.setColorScheme(colorScheme);
-      const path = this.formatPicturePath(suffix, colorScheme);
+      const path = this.formatScreenshotPath(suffix, colorScheme);
       await this.page.screenshot({ path, animations: 'disabled' });
     }
   }

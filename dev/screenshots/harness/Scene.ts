@@ -21,7 +21,7 @@ export interface SetupContext {
 
 /** Every file in `scenes/` exports `scenes: Scene[]`. */
 export interface Scene {
-  /** The start of the picture's file name, such as "wallet-utxos-empty". */
+  /** The start of the screenshot's file name, such as "wallet-utxos-empty". */
   readonly name: string;
   /** Defaults to "sample_wallets". */
   readonly startingState?: StartingState;
@@ -33,6 +33,6 @@ export interface Scene {
   readonly switches?: Partial<DeviceSwitches>;
   /** Runs before the app launches. Faults set on the server remain for the launch. */
   readonly setUp?: (context: SetupContext) => Promise<unknown>;
-  /** Runs once the app is idle. The picture is taken when it is idle again. */
+  /** Runs once the app is idle. The screenshot is taken when it is idle again. */
   readonly runSteps?: (phone: PhoneDriver) => Promise<unknown>;
 }

@@ -25,14 +25,14 @@ export interface CaptureContext {
   readonly outputDirectory: string;
 }
 
-/** Saves the scene's pictures, and returns its console errors and the reason it failed, if any. */
+/** Saves the scene's screenshots, and returns its console errors and the reason it failed, if any. */
 export async function captureScene(
   scene: Scene,
   layoutName: LayoutName,
   { browserContext, sessionFactory, outputDirectory }: CaptureContext,
 ): Promise<string[]> {
   const { width, height, fontScale } = LAYOUTS[layoutName];
-  const formatPicturePath = (suffix: string, ending: string): string => {
+  const formatScreenshotPath = (suffix: string, ending: string): string => {
     const parts = [scene.name, suffix, layoutName === 'regular' ? '' : layoutName, ending];
     return join(outputDirectory, `${parts.filter(Boolean).join('-')}.png`);
   };
@@ -45,16 +45,16 @@ export async function captureScene(
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
 
   try {
-    await rm(formatPicturePath('', 'failed'), { force: true });
+    await rm(formatScreenshotPath('', 'failed'), { force: true });
     await sessionFactory.useSession(scene, async (session, sessionId) => {
-      const phone = new PhoneDriver(page, session, formatPicturePath);
+      const phone = new PhoneDriver(page, session, formatScreenshotPath);
       try {
         await page.goto(formatPhonePath({ sessionId, fontScale, switches: scene.switches }));
         await phone.waitUntilIdle();
         await scene.runSteps?.(phone);
-        await phone.capturePictures();
+        await phone.saveScreenshots();
       } catch (error) {
-        await page.screenshot({ path: formatPicturePath('', 'failed') });
+        await page.screenshot({ path: formatScreenshotPath('', 'failed') });
         throw error;
       } finally {
         await page.close();

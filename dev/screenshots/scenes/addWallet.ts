@@ -64,9 +64,9 @@ const formScenes: Scene[] = [
     name: 'add-wallet-long-text',
     runSteps: async phone => {
       await pasteKeyText(phone, '', CORE_LISTING);
-      await phone.capturePictures('pasted');
+      await phone.saveScreenshots('pasted');
       await phone.tap('Script type');
-      await phone.capturePictures('script-type');
+      await phone.saveScreenshots('script-type');
       await phone.tap('Cancel', 'Back');
     },
   },
@@ -94,7 +94,7 @@ const formScenes: Scene[] = [
     isMain: true,
     runSteps: async phone => {
       await submitKeyText(phone, 'Savings', savings.bareKey);
-      await phone.capturePictures('unchecked');
+      await phone.saveScreenshots('unchecked');
       await phone.tap('Check which has history');
       await phone.waitForText('Check which has history');
       await phone.tap('Native SegWit');
@@ -113,7 +113,7 @@ const formScenes: Scene[] = [
     runSteps: async phone => {
       await submitKeyText(phone, '', CORE_LISTING);
       await phone.tap('Taproot');
-      await phone.capturePictures('choice');
+      await phone.saveScreenshots('choice');
       await phone.tap('Continue');
     },
   },

@@ -3,6 +3,7 @@ import { SampleWallet } from '../../fakes/SampleWallet';
 import { TEST_VECTOR_PHRASE } from '../../fakes/secretVectors';
 import { SAMPLE_WALLETS } from '../../preview/session/sampleHistory';
 import { addLargestWallet, addWalletWithUtxos } from '../harness/edgeCaseWallets';
+import { hideBalances } from '../harness/hideBalances';
 import type { PhoneDriver } from '../harness/PhoneDriver';
 import type { Scene, SetupContext } from '../harness/Scene';
 
@@ -16,10 +17,6 @@ const PAUSE_DERIVATION_SCRIPT = `{
   window.setTimeout = (task, delayMs) => delayMs === 0 && hasProgress() ? 0 : startTimer(task, delayMs);
   undefined;
 }`;
-
-function hideBalances({ services }: SetupContext): Promise<void> {
-  return services.preferences.updatePreferences({ hideBalances: true });
-}
 
 async function saveDirectSource({ services }: SetupContext): Promise<void> {
   const source = await services.source.getSource();
@@ -46,7 +43,7 @@ async function checkUtxos(phone: PhoneDriver, rowTexts: readonly RegExp[]): Prom
   for (const hasText of rowTexts) {
     await phone.page.getByRole('checkbox', { checked: false }).filter({ hasText }).first().click();
   }
-  await phone.capturePictures('selection');
+  await phone.saveScreenshots('selection');
   await phone.tap(/^Check \d/);
 }
 
@@ -123,7 +120,7 @@ const privacyScenes: Scene[] = [
     setUp: addDustedWallet,
     runSteps: async phone => {
       await phone.tap('Privacy review');
-      await phone.capturePictures('folded');
+      await phone.saveScreenshots('folded');
       await phone.tap(/tiny coins from others/);
     },
   },
@@ -135,12 +132,12 @@ const noteScenes: Scene[] = [
     isMain: true,
     runSteps: async phone => {
       await phone.tap('Privacy review', /^Warning: Dust/, 'Warning: Dust');
-      await phone.capturePictures('finding');
+      await phone.saveScreenshots('finding');
       await phone.tap('Close', /^Edit note/);
-      await phone.capturePictures('editing');
+      await phone.saveScreenshots('editing');
       await phone.fillField('Note', 'Refund for the flat. '.repeat(11));
       await phone.tap('Cancel');
-      await phone.capturePictures('discard');
+      await phone.saveScreenshots('discard');
       await phone.tap('Keep editing');
       await phone.fillField('Note', TEST_VECTOR_PHRASE);
     },
@@ -179,7 +176,7 @@ const linkScenes: Scene[] = [
     runSteps: async phone => {
       await openLinkCheck(phone, /^Family trust/);
       await phone.page.getByRole('checkbox').click();
-      await phone.capturePictures('selection');
+      await phone.saveScreenshots('selection');
       await phone.tap(/^Check \d/);
     },
   },
@@ -265,7 +262,7 @@ const labelScenes: Scene[] = [
     isMain: true,
     runSteps: async phone => {
       await openLabels(phone);
-      await phone.capturePictures('start');
+      await phone.saveScreenshots('start');
       await phone.tap(/^Copy \d/);
     },
   },
@@ -274,7 +271,7 @@ const labelScenes: Scene[] = [
     isMain: true,
     runSteps: async phone => {
       await pasteLabels(phone, buildSampleLabels(phone));
-      await phone.capturePictures('top');
+      await phone.saveScreenshots('top');
       await phone.scrollDown(2_000);
     },
   },

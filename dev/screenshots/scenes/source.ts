@@ -40,7 +40,7 @@ export const scenes: Scene[] = [
     isMain: true,
     async runSteps(phone) {
       await phone.tap('Continue');
-      await phone.capturePictures('empty');
+      await phone.saveScreenshots('empty');
       await phone.tap('Save');
     },
   },
@@ -54,9 +54,9 @@ export const scenes: Scene[] = [
     startingState: 'no_wallets',
     async runSteps(phone) {
       await testSource(phone, 'Tip height');
-      await phone.capturePictures('tested');
+      await phone.saveScreenshots('tested');
       await phone.tap('How to connect your node');
-      await phone.capturePictures('help');
+      await phone.saveScreenshots('help');
       await phone.tap('Got it', 'TLS', 'Back');
     },
   },
@@ -66,11 +66,11 @@ export const scenes: Scene[] = [
     isMain: true,
     setUp: saveSource(TOR_SOURCE),
     async runSteps(phone) {
-      await phone.capturePictures('home');
+      await phone.saveScreenshots('home');
       await openSettings(phone);
-      await phone.capturePictures('form');
+      await phone.saveScreenshots('form');
       await phone.tap('Public servers');
-      await phone.capturePictures('suggestions');
+      await phone.saveScreenshots('suggestions');
       await phone.tap('Cancel', 'Test');
       await phone.waitForText('Connected through Tor');
     },
@@ -114,7 +114,7 @@ export const scenes: Scene[] = [
       chain.mineBlock({ time: Math.floor(Date.now() / 1000) - 9 * 3600 });
     },
     async runSteps(phone) {
-      await phone.capturePictures('home');
+      await phone.saveScreenshots('home');
       await testSource(phone, /Its latest block/);
     },
   },
@@ -125,9 +125,9 @@ export const scenes: Scene[] = [
       await openSettings(phone);
       await phone.setClipboardText('https://umbrel.local/apps');
       await phone.tap('Paste');
-      await phone.capturePictures('invalid');
+      await phone.saveScreenshots('invalid');
       await phone.fillField(/^Host$/, TEST_VECTOR_PHRASE);
-      await phone.capturePictures('secret');
+      await phone.saveScreenshots('secret');
       await phone.fillField(/^Host$/, `${ONION_HOST}:50001:t`);
     },
   },
@@ -145,9 +145,9 @@ export const scenes: Scene[] = [
       await services.source.saveSource(OWN_TLS_SOURCE);
     },
     async runSteps(phone) {
-      await phone.capturePictures('home');
+      await phone.saveScreenshots('home');
       await openSettings(phone);
-      await phone.capturePictures('notice');
+      await phone.saveScreenshots('notice');
       await phone.tap('Review certificate');
     },
   },

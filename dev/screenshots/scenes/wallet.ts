@@ -1,5 +1,6 @@
 import { SampleWallet } from '../../fakes/SampleWallet';
 import { addLargestWallet, addWalletWithUtxos } from '../harness/edgeCaseWallets';
+import { hideBalances } from '../harness/hideBalances';
 import type { PhoneDriver } from '../harness/PhoneDriver';
 import type { Scene, SetupContext } from '../harness/Scene';
 
@@ -7,17 +8,13 @@ const OFFLINE = { isOnline: false };
 const EXTRA_WALLET = new SampleWallet('Donations');
 const EXTRA_ADDRESS = EXTRA_WALLET.getAddress('receive', 0);
 
-function hideBalances({ services }: SetupContext): Promise<unknown> {
-  return services.preferences.updatePreferences({ hideBalances: true });
-}
-
 function failRequests({ session }: Pick<SetupContext, 'session'>, method: string): void {
   session.network.server.interceptRequest = request =>
     request.method === method ? { action: 'fail', error: 'internal error' } : undefined;
 }
 
 async function failSync(context: SetupContext): Promise<void> {
-  failRequests(context, 'blockchain.scripthash.subscribe');
+  failRequests(context, 'blockchain.headers.subscribe');
 }
 
 /** Leaves a wallet whose sync stops at the 71st of 120 transactions. */
@@ -206,7 +203,7 @@ const transactionScenes: Scene[] = [
     setUp: addLargeBatch,
     async runSteps(phone) {
       await phone.tap('Received');
-      await phone.capturePictures('folded');
+      await phone.saveScreenshots('folded');
       await phone.tap('1,997 more');
     },
   },
